@@ -1,0 +1,11 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    projects: [
+      "domain/vitest.config.ts",
+      "server/vitest.config.ts",
+      "test/services/vitest.config.mts",
+    ],
+  },
+});
