@@ -1,0 +1,15 @@
+export const MAX_ODOMETER_KM = 9_999_999;
+export const MAX_AMOUNT_FILS = 999_999_999;
+export const MAX_ORDERS = 500;
+export const MAX_QUANTITY = 9_999;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 2_000;
+export const MAX_FAULT_PHOTOS = 10;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_DRIVER_JSON_BYTES = 64 * 1024;
+export const MAX_ZONE_VERTICES = 20_000;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+export const OTP_LENGTH = 6;
+export const OTP_RESEND_SECONDS = 30;
+export const DELETION_GRACE_DAYS = 14;
