@@ -1,0 +1,15 @@
+import { defineConfig } from "rolldown";
+
+export default defineConfig({
+  input: { cli: "server/src/cli/main.ts", "stand-in": "server/src/stand-in/main.ts" },
+  platform: "node",
+  tsconfig: "server/tsconfig.json",
+  // Every package but the domain, which is not published and so travels inside the build.
+  external: /^(?!@driver-shifts\/|[A-Za-z]:)[@a-z]/,
+  output: {
+    dir: "server/dist",
+    cleanDir: true,
+    entryFileNames: "[name].mjs",
+    chunkFileNames: "[name]-[hash].mjs",
+  },
+});
