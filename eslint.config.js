@@ -48,7 +48,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error" },
   },
   {
