@@ -1,5 +1,13 @@
 import { defineProject } from "vitest/config";
 
 export default defineProject({
-  test: { name: "server", testTimeout: 120_000, hookTimeout: 120_000 },
+  // Tests lie outside tsconfig.json, and some declare modules of their own.
+  oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
+  test: {
+    name: "server",
+    // Lets the files that one worker runs share a PGlite, which takes seconds to start.
+    isolate: false,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
 });

@@ -52,7 +52,10 @@ export const certificates = pgTable(
     verificationCode: text().notNull().unique(),
     pdfKey: uuid().notNull().unique().defaultRandom(),
   },
-  (table) => [index("certificates_by_person").on(table.personId)],
+  (table) => [
+    index("certificates_by_person").on(table.personId),
+    index("certificates_by_driver").on(table.driverId),
+  ],
 );
 
 /** What a company sends once; each consenting driver gets a job offer from it. */

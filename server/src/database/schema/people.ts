@@ -6,6 +6,8 @@ import { generatedId, instant } from "./columns";
 export const companies = pgTable("companies", {
   id: generatedId(),
   name: text().notNull(),
+  /** Renewed whenever the zones change, which tells every instance to read them again. */
+  zonesRevision: uuid().notNull().defaultRandom(),
   createdAt: instant().notNull().defaultNow(),
 });
 
