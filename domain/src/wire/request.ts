@@ -13,30 +13,32 @@ const reported = z.object({
   version: version.optional(),
 });
 
+export const leaveDatesSchema = z
+  .object({ type: z.literal("leave"), fromDate: day, toDate: day })
+  .refine(({ fromDate, toDate }) => toDate >= fromDate, {
+    path: ["toDate"],
+    error: problem("dates_reversed"),
+  });
+
+export const permissionTimesSchema = z
+  .object({ type: z.literal("permission"), fromDate: day, fromTime: timeOfDay, toTime: timeOfDay })
+  .refine(({ fromTime, toTime }) => toTime > fromTime, {
+    path: ["toTime"],
+    error: problem("times_reversed"),
+  });
+
 export const requestPayloadSchema = z.discriminatedUnion("type", [
   reported.extend({ type: z.literal("advance"), amountKwd: kwd }),
-  reported
-    .extend({ type: z.literal("leave"), fromDate: day, toDate: day })
-    .refine(({ fromDate, toDate }) => toDate >= fromDate, {
-      path: ["toDate"],
-      error: problem("dates_reversed"),
-    }),
-  reported
-    .extend({
-      type: z.literal("permission"),
-      fromDate: day,
-      fromTime: timeOfDay,
-      toTime: timeOfDay,
-    })
-    .refine(({ fromTime, toTime }) => toTime > fromTime, {
-      path: ["toTime"],
-      error: problem("times_reversed"),
-    }),
+  leaveDatesSchema.safeExtend(reported.shape),
+  permissionTimesSchema.safeExtend(reported.shape),
 ]);
 export type RequestPayload = z.output<typeof requestPayloadSchema>;
 
 /** Judged by the day the request was made, so one that waited offline is not refused for arriving late. */
-export function startsInPast(request: RequestPayload, madeAt: Instant): boolean {
+export function startsInPast(
+  request: { type: "leave"; fromDate: string } | { type: "advance" | "permission" },
+  madeAt: Instant,
+): boolean {
   return request.type === "leave" && request.fromDate < kuwaitDay(madeAt);
 }
 
