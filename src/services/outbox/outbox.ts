@@ -1,0 +1,78 @@
+import { createStore } from "zustand/vanilla";
+import type { Ports } from "../ports";
+import type { Shelf } from "../storage/shelf";
+import { isSameRecord, outboxEntrySchema, type Change, type OutboxEntry } from "./entry";
+
+export const OUTBOX_PREFIX = "outbox/";
+
+/** The durable queue of one driver's unsent changes. Each entry has its own key, so a save costs the same however long the queue is. */
+export class Outbox {
+  readonly state = createStore<{ entries: readonly OutboxEntry[] }>(() => ({ entries: [] }));
+  /** Entries that could not be read. They stay in storage, untouched. */
+  readonly unreadableCount: number;
+  private lastPosition: number;
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly ports: Pick<Ports, "clock" | "newId">,
+  ) {
+    const keys = shelf.keys(OUTBOX_PREFIX);
+    const stored = keys.flatMap((key) => shelf.read(key, outboxEntrySchema) ?? []);
+    const replaced = new Set(stored.flatMap(({ replaces }) => replaces));
+    this.unreadableCount = keys.length - stored.length;
+    this.show(stored.filter(({ id }) => !replaced.has(id)));
+    this.lastPosition = this.entries.at(-1)?.position ?? 0;
+  }
+
+  get entries(): readonly OutboxEntry[] {
+    return this.state.getState().entries;
+  }
+
+  /** Resolves once the change is on disk. Saving a record that was refused corrects it, in its old place. */
+  async add({ supersedes = false, ...change }: Change): Promise<void> {
+    const earlier = this.entries.filter((entry) => isSameRecord(entry, change));
+    const replaced = supersedes || earlier.some(({ state }) => state === "refused") ? earlier : [];
+    const [first] = replaced;
+    const entry: OutboxEntry = {
+      ...change,
+      id: this.ports.newId(),
+      op: first?.op === "create" && change.op === "update" ? "create" : change.op,
+      position: first?.position ?? (this.lastPosition += 1),
+      replaces: replaced.flatMap(({ id, replaces }) => [...replaces, id]),
+      savedAt: new Date(this.ports.clock.now()).toISOString(),
+      state: "queued",
+      attempts: 0,
+      nextTryAt: 0,
+      reason: null,
+    };
+    await this.shelf.write(OUTBOX_PREFIX + entry.id, entry);
+    this.show([...this.entries.filter(({ id }) => !entry.replaces.includes(id)), entry]);
+  }
+
+  async update(id: string, progress: Partial<OutboxEntry>): Promise<void> {
+    const current = this.entries.find((entry) => entry.id === id);
+    if (!current) return;
+    const updated = { ...current, ...progress };
+    this.show(this.entries.map((entry) => (entry === current ? updated : entry)));
+    await this.shelf.writeIfRoom(OUTBOX_PREFIX + id, updated);
+  }
+
+  async remove({ id, replaces }: OutboxEntry): Promise<void> {
+    // Last of all the entry itself, or a crash here would bring back what it replaced.
+    for (const storedId of [...replaces, id]) await this.shelf.remove(OUTBOX_PREFIX + storedId);
+    this.show(this.entries.filter((entry) => entry.id !== id));
+  }
+
+  /** Gives up a refused entry. A record that was never created takes its later changes with it. */
+  async discard(refused: OutboxEntry): Promise<void> {
+    const doomed =
+      refused.op === "create"
+        ? this.entries.filter((entry) => isSameRecord(entry, refused))
+        : [refused];
+    for (const entry of doomed.reverse()) await this.remove(entry);
+  }
+
+  private show(entries: OutboxEntry[]): void {
+    this.state.setState({ entries: entries.sort((a, b) => a.position - b.position) });
+  }
+}

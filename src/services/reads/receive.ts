@@ -1,0 +1,42 @@
+import { DEFAULT_PAGE_SIZE } from "@driver-shifts/domain/limits";
+import { driverSchema } from "@driver-shifts/domain/wire/driver";
+import type { OutboxEntry } from "../outbox/entry";
+import { balanceAfter, newestFirst, vehicleAfter } from "./overlay";
+import type { Reads } from "./reads";
+import { listOf, RESOURCES, type AnyRecord, type ResourceName, type Resources } from "./resources";
+
+/**
+ * Puts the server's copy of a sent record into the cached reads, so that the screens stay right
+ * if the signal goes before they can be read again. Returns the reads that it touched.
+ */
+export async function receive(
+  reads: Reads,
+  entry: OutboxEntry,
+  copy: unknown,
+): Promise<ResourceName[]> {
+  const list = listOf(entry);
+  if (list === undefined) {
+    await reads.amend("driver", () => driverSchema.safeParse(copy).data);
+    return ["driver", "offers"];
+  }
+  const received = RESOURCES[list].schema.safeParse(copy === null ? [] : [copy]).data;
+  if (received === undefined) return [list];
+  const [record] = received;
+
+  await reads.amend(list, (cached: readonly AnyRecord[] = []) => {
+    const others = cached.filter(({ id }) => id !== entry.entityId);
+    return [...received, ...others]
+      .sort(newestFirst)
+      .slice(0, DEFAULT_PAGE_SIZE) as Resources[typeof list];
+  });
+  if (record && "startAt" in record) {
+    await reads.amend("vehicle", (vehicle) => vehicle && vehicleAfter(vehicle, record));
+    return [list, "vehicle"];
+  }
+  if (list === "expenses") {
+    const changed = new Map([[entry.entityId, record && "kind" in record ? record : null]]);
+    await reads.amend("balance", (balance) => balance && balanceAfter(balance, changed));
+    return [list, "balance"];
+  }
+  return [list];
+}
