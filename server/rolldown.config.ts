@@ -4,8 +4,8 @@ export default defineConfig({
   input: { cli: "server/src/cli/main.ts", "stand-in": "server/src/stand-in/main.ts" },
   platform: "node",
   tsconfig: "server/tsconfig.json",
-  // Every package but the domain, which is not published and so travels inside the build.
-  external: /^(?!@driver-shifts\/|[A-Za-z]:)[@a-z]/,
+  // Every package but the domain, which is not published, and the compiler's decorator helpers.
+  external: /^(?!@driver-shifts\/|@oxc-project\/|[A-Za-z]:)[@a-z]/,
   output: {
     dir: "server/dist",
     cleanDir: true,

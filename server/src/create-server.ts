@@ -28,6 +28,14 @@ function logRequests(fastify: FastifyInstance, logger: Logger): void {
   });
 }
 
+/** Many clients name JSON on every request, also on one with no body. */
+function acceptEmptyJson(adapter: FastifyAdapter): void {
+  const parse = adapter.getInstance().getDefaultJsonParser("error", "error");
+  adapter.useBodyParser("application/json", false, {}, (request, body, done) =>
+    body.length === 0 ? done(null, undefined) : parse(request, body.toString(), done),
+  );
+}
+
 /** The whole server, not yet listening: call `listen`, and later `close`. */
 export async function createServer(options: ServerOptions): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
@@ -39,6 +47,7 @@ export async function createServer(options: ServerOptions): Promise<NestFastifyA
   const fastify: FastifyInstance = adapter.getInstance();
   fastify.decorateRequest("driver", null).addHook("onRoute", applyBodyLimit);
   logRequests(fastify, options.logger);
+  acceptEmptyJson(adapter);
 
   const app = await NestFactory.create<NestFastifyApplication>(RootModule.with(options), adapter, {
     logger: false,

@@ -1,0 +1,23 @@
+import { Module } from "@nestjs/common";
+import { CareerController } from "./career/career.controller";
+import { DriverController } from "./driver/driver.controller";
+import { FleetController } from "./fleet/fleet.controller";
+import { MediaController } from "./media/media.controller";
+import { PhotosService } from "./media/photos.service";
+import { RecordsController } from "./records/records.controller";
+import { SyncController } from "./sync/sync.controller";
+import { SyncService } from "./sync/sync.service";
+
+/** Every route that a signed-in driver calls. */
+@Module({
+  controllers: [
+    CareerController,
+    DriverController,
+    FleetController,
+    MediaController,
+    RecordsController,
+    SyncController,
+  ],
+  providers: [PhotosService, SyncService],
+})
+export class DriverApiModule {}

@@ -1,0 +1,66 @@
+import {
+  maintenanceRecordSchema,
+  maintenanceRuleSchema,
+  vehicleSchema,
+  type MaintenanceRecord,
+  type MaintenanceRule,
+  type Vehicle,
+} from "@driver-shifts/domain/wire/vehicle";
+import { zoneSchema, type Zone } from "@driver-shifts/domain/wire/zone";
+import { Controller, Get } from "@nestjs/common";
+import { eq, getTableColumns } from "drizzle-orm";
+import { Database } from "../database/database";
+import {
+  assignments,
+  maintenanceRecords,
+  maintenanceRules,
+  vehicles,
+} from "../database/schema/fleet";
+import { toMaintenanceRule, toVehicle } from "../database/to-wire";
+import { CurrentDriver, type SignedInDriver } from "../http/access";
+import { Answers } from "../http/openapi";
+import { readZones } from "./zones";
+
+@Controller()
+export class FleetController {
+  constructor(private readonly database: Database) {}
+
+  @Get("zones")
+  @Answers(zoneSchema.array(), "The company's zones, in the order that they are checked")
+  zones(@CurrentDriver() { companyId }: SignedInDriver): Promise<Zone[]> {
+    return readZones(this.database, companyId);
+  }
+
+  @Get("vehicle")
+  @Answers(vehicleSchema.nullable(), "The assigned vehicle, or null")
+  async vehicle(@CurrentDriver() { driverId }: SignedInDriver): Promise<Vehicle | null> {
+    const [row] = await this.database
+      .select(getTableColumns(vehicles))
+      .from(assignments)
+      .innerJoin(vehicles, eq(vehicles.id, assignments.vehicleId))
+      .where(eq(assignments.driverId, driverId));
+    return row ? toVehicle(row) : null;
+  }
+
+  @Get("maintenance-rules")
+  @Answers(maintenanceRuleSchema.array(), "The company's maintenance rules for each vehicle type")
+  async rules(@CurrentDriver() { companyId }: SignedInDriver): Promise<MaintenanceRule[]> {
+    const rows = await this.database
+      .select()
+      .from(maintenanceRules)
+      .where(eq(maintenanceRules.companyId, companyId))
+      .orderBy(maintenanceRules.vehicleType, maintenanceRules.task);
+    return rows.map(toMaintenanceRule);
+  }
+
+  @Get("maintenance-records")
+  @Answers(maintenanceRecordSchema.array(), "When each task was last done on the assigned vehicle")
+  async records(@CurrentDriver() { driverId }: SignedInDriver): Promise<MaintenanceRecord[]> {
+    return this.database
+      .select(getTableColumns(maintenanceRecords))
+      .from(assignments)
+      .innerJoin(maintenanceRecords, eq(maintenanceRecords.vehicleId, assignments.vehicleId))
+      .where(eq(assignments.driverId, driverId))
+      .orderBy(maintenanceRecords.task);
+  }
+}
