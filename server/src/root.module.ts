@@ -1,6 +1,7 @@
 import { Module, StandardSchemaValidationPipe, type DynamicModule } from "@nestjs/common";
 import { APP_FILTER, APP_PIPE } from "@nestjs/core";
 import { AccountsModule } from "./accounts/accounts.module";
+import { AdminModule } from "./admin/admin.module";
 import { DriverApiModule } from "./driver-api.module";
 import { HealthController } from "./health/health.controller";
 import { ErrorFilter } from "./http/error.filter";
@@ -9,7 +10,7 @@ import { PlatformModule } from "./platform/platform.module";
 import type { ServerOptions } from "./server-options";
 
 @Module({
-  imports: [AccountsModule, DriverApiModule],
+  imports: [AccountsModule, AdminModule, DriverApiModule],
   controllers: [HealthController],
   providers: [
     { provide: APP_FILTER, useClass: ErrorFilter },

@@ -9,14 +9,14 @@ const HARMLESS_UNIT = /[([]\s*(kwd|k\.?d\.?|د\.?ك\.?|دينار|km|كم|[1١]\
 
 export interface Titled {
   /** The first is the one that messages use. */
-  titles: readonly [string, ...string[]];
+  titles: readonly string[];
   required: boolean;
 }
 
 export interface Header {
   row: SheetRow;
-  /** The field that each cell of the row names, if any. */
-  fields: (string | undefined)[];
+  /** For each field that the row names, the cells that do. */
+  places: Map<string, number[]>;
 }
 
 /** Finds the row of column titles, under whatever an office has put above it. */
@@ -30,7 +30,7 @@ export class HeaderFinder {
 
   /** How many titles the likeliest header has. */
   likeness(rows: readonly SheetRow[]): number {
-    return titleCount(this.likeliest(rows));
+    return this.likeliest(rows)?.places.size ?? 0;
   }
 
   /** The one sheet that has the columns, and its header. */
@@ -49,7 +49,7 @@ export class HeaderFinder {
       refuseFile(`Several sheets have these columns: ${names}. Choose one with --sheet.`);
     }
     const [best = refuseFile("The file is empty.")] = complete.concat(
-      found.toSorted((a, b) => titleCount(b.header) - titleCount(a.header)),
+      found.toSorted((a, b) => b.header.places.size - a.header.places.size),
     );
     this.check(best.header);
     return best;
@@ -58,36 +58,38 @@ export class HeaderFinder {
   private likeliest(rows: readonly SheetRow[]): Header | undefined {
     return rows
       .slice(0, MAX_ROWS_ABOVE_HEADER + 1)
-      .map((row) => ({
-        row,
-        fields: row.cells.map((title) => this.fieldOf(title.replace(HARMLESS_UNIT, ""))),
-      }))
-      .toSorted((a, b) => titleCount(b) - titleCount(a))[0];
+      .map((row) => this.asHeader(row))
+      .toSorted((a, b) => b.places.size - a.places.size)[0];
   }
 
-  private missingFrom({ fields }: Header): string[] {
+  private asHeader(row: SheetRow): Header {
+    const places: Header["places"] = new Map();
+    for (const [index, title] of row.cells.entries()) {
+      const field = this.fieldOf(title.replace(HARMLESS_UNIT, ""));
+      if (field) places.set(field, [...(places.get(field) ?? []).slice(0, 1), index]);
+    }
+    return { row, places };
+  }
+
+  private missingFrom({ places }: Header): string[] {
     return Object.entries(this.columns)
-      .filter(([field, { required }]) => required && !fields.includes(field))
-      .map(([, { titles }]) => quoted(titles[0]));
+      .filter(([field, { required }]) => required && !places.has(field))
+      .map(([, { titles }]) => quoted(titles[0] ?? ""));
   }
 
   private check(header: Header): void {
-    const { row, fields } = header;
+    const { row, places } = header;
     const missing = this.missingFrom(header);
     if (missing.length > 0) {
       refuseFile(`Row ${row.number}, taken for the header, has no column ${missing.join(" or ")}.`);
     }
-    for (const field of Object.keys(this.columns)) {
-      const [first, second] = row.cells.filter((_, index) => fields[index] === field).map(quoted);
+    for (const indexes of places.values()) {
+      const [first, second] = indexes.map((index) => quoted(row.cells[index] ?? ""));
       if (second) {
         refuseFile(`Row ${row.number}: columns ${first} and ${second} mean the same. Remove one.`);
       }
     }
   }
-}
-
-function titleCount(header: Header | undefined): number {
-  return new Set(header?.fields.filter(Boolean)).size;
 }
 
 function namesOf(sheets: readonly Sheet[]): string {

@@ -11,8 +11,9 @@ const MIN_ROW_WIDTH = 8;
 const ROW_OR_CELL_TAG = /<(?:[\w.-]+:)?(?:row|c)\s(?:"[^"]*"|'[^']*'|[^<>"'])*/g;
 const ADDRESS = /[\s:"']r\s*=\s*["']([A-Z]*)([^"']*)/g;
 
+/** The second signature is that of an .xls file or one with a password, which get the workbook's advice. */
 export function isWorkbook(bytes: Uint8Array): boolean {
-  return strFromU8(bytes.subarray(0, 4), true) === "PK\x03\x04";
+  return ["PK\x03\x04", "\xd0\xcf\x11\xe0"].includes(strFromU8(bytes.subarray(0, 4), true));
 }
 
 /** fflate gives a part no more than the size that it declares, so the declared sizes can be trusted. */
@@ -74,6 +75,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     }));
   } catch (error) {
     if (error instanceof ImportRefused) throw error;
-    return refuseFile("The file is damaged, or is not an .xlsx workbook. Save it again as .xlsx.");
+    return refuseFile(
+      "The file is damaged, has a password, or is in another format, such as .xls. Save it again as .xlsx.",
+    );
   }
 }

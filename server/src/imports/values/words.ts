@@ -49,9 +49,16 @@ export function readName(text: string): string {
 }
 
 /** One spelling for each plate, so that "12/34567" and "١٢ - ٣٤٥٦٧" are the same vehicle. */
-export function readPlate(text: string): string {
-  const groups = toLatinDigits(readName(text)).match(/[\p{L}\p{N}]+/gu) ?? [];
+export function plateSpelling(text: string): string {
+  const groups = toLatinDigits(text).match(/[\p{L}\p{N}]+/gu) ?? [];
   return groups.join("-").toUpperCase();
+}
+
+export function readPlate(text: string): string {
+  if (/^\d{4}-\d\d-\d\d$|^(Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)-\d\d$/.test(text)) {
+    refuseValue(text, "is a plate that Excel turned into a date. Format the column as text.");
+  }
+  return plateSpelling(readName(text));
 }
 
 const languageOf = vocabulary<Language>({

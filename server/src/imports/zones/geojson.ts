@@ -69,7 +69,7 @@ function property({ properties }: Feature, wanted: "name" | "nameAr"): string | 
 }
 
 /** The zones of a GeoJSON file, or a refusal that lists what is wrong with which. */
-export function readZones(bytes: Uint8Array): DrawnZone[] {
+export function readGeoJson(bytes: Uint8Array): DrawnZone[] {
   const all = featuresIn(bytes);
   if (all.length === 0) refuseFile("The file has no zones.");
   // Before any geometry: at most three numbers a position, and four positions for three vertices.

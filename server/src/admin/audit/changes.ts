@@ -1,0 +1,76 @@
+import { Injectable } from "@nestjs/common";
+import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { Database } from "../../database/database";
+import { auditLog, type AuditDetails } from "../../database/schema/admin";
+import { companies } from "../../database/schema/people";
+import { notFound } from "../../http/api-error";
+import { Clock } from "../../platform/clock";
+import { MediaFolder } from "../../platform/media-folder";
+import type { Admin } from "../access/admin.guard";
+import { insertMany } from "../bulk";
+import type { Books } from "../owned";
+
+/** A transaction in one company's name. */
+export interface Change extends Books {
+  companyName: string;
+  now: Date;
+  audit: (action: `${string}.${string}`, subjectId: string | null, details?: AuditDetails) => void;
+  /** Removes a file from the media folder once the change is stored. */
+  discardFile: (key: string) => void;
+}
+
+@Injectable()
+export class Changes {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly media: MediaFolder,
+  ) {}
+
+  /**
+   * Stores a change and its audit rows together or not at all. A company's changes take turns,
+   * across instances too, so what `work` has checked stays true until it is done.
+   */
+  async make<Result>(
+    { companyId, keyId }: Admin,
+    work: (change: Change) => Promise<Result>,
+    within: Database = this.database,
+  ): Promise<Result> {
+    const discarded: string[] = [];
+    const discardFile = (key: string): void => void discarded.push(key);
+    const outcome = await within.transaction(async (database) => {
+      const [company] = await database
+        .select()
+        .from(companies)
+        .where(eq(companies.id, companyId))
+        .for("no key update");
+      if (!company) throw notFound("The company");
+      const now = this.clock.now();
+      const rows: (typeof auditLog.$inferSelect)[] = [];
+      const audit: Change["audit"] = (action, subjectId, details = {}) => {
+        rows.push({
+          id: randomUUID(),
+          companyId,
+          keyId,
+          createdAt: now,
+          action,
+          subjectId,
+          details,
+        });
+      };
+      const result = await work({
+        database,
+        companyId,
+        companyName: company.name,
+        now,
+        audit,
+        discardFile,
+      });
+      await insertMany(database, auditLog, rows);
+      return result;
+    });
+    for (const key of discarded) await this.media.remove(key);
+    return outcome;
+  }
+}

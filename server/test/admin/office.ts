@@ -1,0 +1,44 @@
+import { randomUUID } from "node:crypto";
+import { Client } from "../support/client";
+import { testServer, type TestServer } from "../support/test-server";
+
+export const OPERATOR_KEY = "an-operator-key-that-only-these-tests-use";
+
+export function adminServer() {
+  return testServer({ operatorKey: OPERATOR_KEY });
+}
+
+export function fileForm(content: string | Uint8Array) {
+  const form = new FormData();
+  form.set("file", new Blob([Buffer.from(content)]), "file");
+  return form;
+}
+
+/** One company's administrator. Paths are under /admin. */
+export class Office extends Client {
+  constructor(
+    private readonly server: TestServer,
+    readonly companyId: string,
+    key: string,
+  ) {
+    super(`${server.url}/admin`, key);
+  }
+
+  /** A signed-in driver of this company, with a car at 12,000 km. */
+  addDriver(fields: Parameters<TestServer["addDriver"]>[0] = {}) {
+    return this.server.addDriver({ ...fields, companyId: this.companyId });
+  }
+
+  list(path: string) {
+    return this.ok("GET", path);
+  }
+
+  import(kindAndQuery: string, content: string | Uint8Array) {
+    return this.post(`/imports/${kindAndQuery}`, fileForm(content));
+  }
+}
+
+export async function openOffice(server: TestServer, name = `Company ${randomUUID()}`) {
+  const { id, key } = await server.client(OPERATOR_KEY).ok("POST", "/admin/companies", { name });
+  return new Office(server, id, key);
+}
