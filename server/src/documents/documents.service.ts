@@ -1,0 +1,56 @@
+import { Injectable, StreamableFile } from "@nestjs/common";
+import { and, eq } from "drizzle-orm";
+import { Database } from "../database/database";
+import { certificates, payslips } from "../database/schema/career";
+import { toCertificate, toPayslip } from "../database/to-wire";
+import { readDriver } from "../driver/read-driver";
+import type { SignedInDriver } from "../http/access";
+import { MediaFolder } from "../platform/media-folder";
+import { Site } from "../platform/site";
+import { certificateSheet, payslipSheet, type Sheet } from "./sheets";
+
+const type = "application/pdf";
+
+async function toPdf(sheet: Sheet): Promise<StreamableFile> {
+  // Typst and its fonts take memory, so they wait for the first PDF.
+  const { typeset } = await import("./typeset");
+  return new StreamableFile(typeset(sheet), { type });
+}
+
+@Injectable()
+export class DocumentsService {
+  constructor(
+    private readonly database: Database,
+    private readonly media: MediaFolder,
+    private readonly site: Site,
+  ) {}
+
+  /** Null unless the key is that of the driver's own payslip or certificate. */
+  async pdfFor(driver: SignedInDriver, key: string): Promise<StreamableFile | null> {
+    return (await this.payslip(driver, key)) ?? this.certificate(driver, key);
+  }
+
+  private async payslip(signedIn: SignedInDriver, key: string): Promise<StreamableFile | null> {
+    const [payslip] = await this.database
+      .select()
+      .from(payslips)
+      .where(and(eq(payslips.pdfKey, key), eq(payslips.driverId, signedIn.driverId)));
+    if (!payslip) return null;
+    if (payslip.companyPdfSha256) {
+      const file = await this.media.read(key);
+      return file && new StreamableFile(file.stream, { type, length: file.bytes });
+    }
+    const { fullName, companyName, language } = await readDriver(this.database, signedIn);
+    return toPdf(payslipSheet({ ...toPayslip(payslip), fullName, companyName }, language));
+  }
+
+  private async certificate(signedIn: SignedInDriver, key: string): Promise<StreamableFile | null> {
+    const [certificate] = await this.database
+      .select()
+      .from(certificates)
+      .where(and(eq(certificates.pdfKey, key), eq(certificates.personId, signedIn.personId)));
+    if (!certificate) return null;
+    const { language } = await readDriver(this.database, signedIn);
+    return toPdf(certificateSheet(toCertificate(certificate, this.site), language));
+  }
+}
