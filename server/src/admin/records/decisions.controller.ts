@@ -1,8 +1,11 @@
+import { cashBalanceSchema, type CashBalance } from "@driver-shifts/domain/wire/custody";
 import { Body, Get, Post, Query } from "@nestjs/common";
 import { Database } from "../../database/database";
 import { custodyItems, faultReports, hrRequests } from "../../database/schema/records";
 import { Answers } from "../../http/openapi";
+import { readCashBalance } from "../../records/cash-balance";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
+import { requireDriver } from "../drivers/employees";
 import { IdParam, matching } from "../owned";
 import * as wire from "../wire/records";
 import { DecisionsService } from "./decisions.service";
@@ -44,6 +47,16 @@ export class DecisionsController {
     @Body({ schema: wire.cashMoveSchema }) move: wire.CashMove,
   ): Promise<wire.CompanyCustodyItem> {
     return this.decisions.moveCash(admin, move);
+  }
+
+  @Get("drivers/:id/cash")
+  @Answers(cashBalanceSchema, "Read the cash that a driver holds")
+  async cashBalance(
+    @CurrentAdmin() { companyId }: Admin,
+    @IdParam() id: string,
+  ): Promise<CashBalance> {
+    await requireDriver({ database: this.database, companyId }, id);
+    return readCashBalance(this.database, id);
   }
 
   @Get("requests")

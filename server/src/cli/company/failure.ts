@@ -1,4 +1,4 @@
-export const EXIT = { refused: 1, usage: 2, unavailable: 3, unauthorized: 4 } as const;
+export const EXIT = { refused: 1, usage: 2, unavailable: 3, unauthorized: 4, unsent: 5 } as const;
 
 /** Ends a command with a message for the person and an exit code for their script. */
 export class Failure extends Error {
