@@ -7,21 +7,21 @@ import type { Language } from "./wire/driver";
 const STYLE = `
 @page { size: A4; margin: 0 }
 * { box-sizing: border-box; margin: 0 }
-body { padding: 22mm 20mm; color: #111114; background: #fff; font: 11pt/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
+body { padding: 22mm 20mm; color: #0e0e11; background: #fff; font: 11pt/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
 body:lang(ur) { font-family: "Noto Nastaliq Urdu", system-ui, sans-serif; line-height: 2.1 }
-header { padding-bottom: 5mm; border-bottom: 2pt solid #0a7a43; color: #0a7a43; font-size: 13pt; font-weight: 600 }
+header { padding-bottom: 5mm; border-bottom: 2pt solid #137a3a; color: #137a3a; font-size: 13pt; font-weight: 600 }
 h1 { margin: 14mm 0 4mm; font-size: 26pt; font-weight: 600 }
 section, footer { margin-top: 10mm; padding: 7mm; border: 0.75pt solid #d9d9e0; border-radius: 12pt }
 strong { display: block; font-size: 20pt; font-weight: 600 }
 table { width: 100%; margin-top: 5mm; border-collapse: collapse }
 th, td { padding: 3.5mm 0; border-bottom: 0.75pt solid #d9d9e0; text-align: start; vertical-align: top }
 th { width: 30%; font-weight: 400 }
-th, p { color: #55555f }
+th, p { color: #53535c }
 td { font-weight: 600 }
 footer { display: flex; align-items: center; gap: 7mm; break-inside: avoid }
 footer svg { flex: none; width: 32mm; height: 32mm }
 footer strong { font-size: 16pt; letter-spacing: 1.5pt }
-a { color: #0a7a43 }
+a { color: #137a3a }
 [dir="ltr"] { font-family: system-ui, sans-serif }`;
 
 function escaped(text: string): string {

@@ -2,9 +2,9 @@
 // reads as markup.
 #let sheet = json(bytes(sys.inputs.sheet))
 
-#let ink = rgb("#111114")
-#let muted = rgb("#55555f")
-#let accent = rgb("#0a7a43")
+#let ink = rgb("#0e0e11")
+#let muted = rgb("#53535c")
+#let accent = rgb("#137a3a")
 #let hairline = 0.75pt + rgb("#d9d9e0")
 #let nastaliq = sheet.language == "ur"
 

@@ -2,6 +2,7 @@ import { Module, StandardSchemaValidationPipe, type DynamicModule } from "@nestj
 import { APP_FILTER, APP_PIPE } from "@nestjs/core";
 import { AccountsModule } from "./accounts/accounts.module";
 import { AdminModule } from "./admin/admin.module";
+import { DocumentsModule } from "./documents/documents.module";
 import { DriverApiModule } from "./driver-api.module";
 import { HealthController } from "./health/health.controller";
 import { ErrorFilter } from "./http/error.filter";
@@ -10,7 +11,7 @@ import { PlatformModule } from "./platform/platform.module";
 import type { ServerOptions } from "./server-options";
 
 @Module({
-  imports: [AccountsModule, AdminModule, DriverApiModule],
+  imports: [AccountsModule, AdminModule, DocumentsModule, DriverApiModule],
   controllers: [HealthController],
   providers: [
     { provide: APP_FILTER, useClass: ErrorFilter },

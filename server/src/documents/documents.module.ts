@@ -1,5 +1,14 @@
-import { Module } from "@nestjs/common";
+import { Global, Module } from "@nestjs/common";
+import { MediaFolder } from "../platform/media-folder";
+import { CompanyPdfs } from "./company-pdfs";
 import { DocumentsService } from "./documents.service";
 
-@Module({ providers: [DocumentsService], exports: [DocumentsService] })
+@Global()
+@Module({
+  providers: [
+    DocumentsService,
+    { provide: CompanyPdfs, inject: [MediaFolder], useFactory: CompanyPdfs.open },
+  ],
+  exports: [DocumentsService, CompanyPdfs],
+})
 export class DocumentsModule {}

@@ -5,8 +5,8 @@ import { certificates, payslips } from "../database/schema/career";
 import { toCertificate, toPayslip } from "../database/to-wire";
 import { readDriver } from "../driver/read-driver";
 import type { SignedInDriver } from "../http/access";
-import { MediaFolder } from "../platform/media-folder";
 import { Site } from "../platform/site";
+import { CompanyPdfs } from "./company-pdfs";
 import { certificateSheet, payslipSheet, type Sheet } from "./sheets";
 
 const type = "application/pdf";
@@ -21,7 +21,7 @@ async function toPdf(sheet: Sheet): Promise<StreamableFile> {
 export class DocumentsService {
   constructor(
     private readonly database: Database,
-    private readonly media: MediaFolder,
+    private readonly companyPdfs: CompanyPdfs,
     private readonly site: Site,
   ) {}
 
@@ -37,7 +37,7 @@ export class DocumentsService {
       .where(and(eq(payslips.pdfKey, key), eq(payslips.driverId, signedIn.driverId)));
     if (!payslip) return null;
     if (payslip.companyPdfSha256) {
-      const file = await this.media.read(key);
+      const file = await this.companyPdfs.read(key);
       return file && new StreamableFile(file.stream, { type, length: file.bytes });
     }
     const { fullName, companyName, language } = await readDriver(this.database, signedIn);
