@@ -1,10 +1,11 @@
 import { pageQuerySchema, type PageQuery } from "@driver-shifts/domain/wire/values";
 import { Body, Get, Post, Put, Query, Req } from "@nestjs/common";
 import type { FastifyRequest } from "fastify";
+import { refusal } from "../../http/api-error";
 import { Answers } from "../../http/openapi";
 import { MEGABYTE } from "../../imports/limits";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
-import { TakesFile, uploadedFile } from "../upload";
+import { TakesFile, uploadedFile } from "../files";
 import * as wire from "../wire/career";
 import { CertificatesService } from "./certificates.service";
 import { MonthlyService } from "./monthly.service";
@@ -46,7 +47,11 @@ export class CompanyCareerController {
     @Query({ schema: wire.newPayslipSchema }) payslip: wire.NewPayslip,
     @Req() request: FastifyRequest,
   ): Promise<wire.CompanyPayslip> {
-    return this.monthly.setPayslip(admin, payslip, await uploadedFile(request, MAX_PDF_BYTES));
+    const pdf = await uploadedFile(request, MAX_PDF_BYTES);
+    if (pdf.indexOf("%PDF-") !== 0) {
+      throw refusal("invalid_input", "The file is not a PDF.", { field: "file" });
+    }
+    return this.monthly.setPayslip(admin, payslip, pdf);
   }
 
   @Get("ratings")

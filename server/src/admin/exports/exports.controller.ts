@@ -6,6 +6,7 @@ import { z } from "zod";
 import { Database } from "../../database/database";
 import { drivers } from "../../database/schema/people";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
+import { AnswersFile } from "../files";
 import type { Books } from "../owned";
 import { inScope, streamRecords } from "../records/reading";
 import {
@@ -43,6 +44,7 @@ export class ExportsController {
   constructor(private readonly database: Database) {}
 
   @Get("exports/:kind")
+  @AnswersFile("text/csv", "Export records for Excel, oldest first")
   async export(
     @CurrentAdmin() { companyId }: Admin,
     @Param("kind", { schema: z.enum(EXPORT_KINDS) }) name: ExportKind,

@@ -6,7 +6,7 @@ import { Answers } from "../../http/openapi";
 import { MAX_IMPORT_BYTES, MEGABYTE } from "../../imports/limits";
 import { ImportRefused } from "../../imports/problems";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
-import { TakesFile, uploadedFile } from "../upload";
+import { TakesFile, uploadedFile } from "../files";
 import * as wire from "../wire/imports";
 import { ImportsService } from "./imports.service";
 

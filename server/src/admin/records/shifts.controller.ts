@@ -7,6 +7,7 @@ import { notFound } from "../../http/api-error";
 import { Answers } from "../../http/openapi";
 import { MediaFolder } from "../../platform/media-folder";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
+import { AnswersFile } from "../files";
 import { IdParam, matching, requireOwned } from "../owned";
 import * as wire from "../wire/records";
 import { INSPECTIONS, SHIFTS } from "./kinds";
@@ -74,6 +75,7 @@ export class CompanyShiftsController {
   }
 
   @Get("photos/:id")
+  @AnswersFile("image/*", "Fetch a photo that one of the company's drivers took")
   async photo(
     @CurrentAdmin() { companyId }: Admin,
     @IdParam() id: string,

@@ -1,5 +1,6 @@
+import { errorReplySchema } from "@driver-shifts/domain/wire/sync";
 import { applyDecorators } from "@nestjs/common";
-import { ApiBody, ApiConsumes } from "@nestjs/swagger";
+import { ApiBody, ApiConsumes, ApiOperation, ApiResponse } from "@nestjs/swagger";
 import type { FastifyRequest } from "fastify";
 import { ApiError, refusal } from "../http/api-error";
 import { MEGABYTE } from "../imports/limits";
@@ -12,6 +13,15 @@ export function TakesFile(description: string): MethodDecorator {
   return applyDecorators(
     ApiConsumes("multipart/form-data"),
     ApiBody({ schema: { type: "object", required: ["file"], properties: { file } } }),
+  );
+}
+
+export function AnswersFile(mediaType: string, summary: string): MethodDecorator {
+  const content = { [mediaType]: { schema: { type: "string", format: "binary" } } };
+  return applyDecorators(
+    ApiOperation({ summary }),
+    ApiResponse({ status: 200, description: "Success", content }),
+    ApiResponse({ status: "default", description: "Failure", standardSchema: errorReplySchema }),
   );
 }
 
