@@ -4,9 +4,9 @@ import { randomUUID } from "node:crypto";
 import { Database } from "../../database/database";
 import { auditLog, type AuditDetails } from "../../database/schema/admin";
 import { companies } from "../../database/schema/people";
+import { CompanyPdfs } from "../../documents/company-pdfs";
 import { notFound } from "../../http/api-error";
 import { Clock } from "../../platform/clock";
-import { MediaFolder } from "../../platform/media-folder";
 import type { Admin } from "../access/admin.guard";
 import { insertMany } from "../bulk";
 import type { Books } from "../owned";
@@ -16,8 +16,8 @@ export interface Change extends Books {
   companyName: string;
   now: Date;
   audit: (action: `${string}.${string}`, subjectId: string | null, details?: AuditDetails) => void;
-  /** Removes a file from the media folder once the change is stored. */
-  discardFile: (key: string) => void;
+  /** Removes a replaced payslip's PDF once the change is stored. */
+  discardPdf: (key: string) => void;
 }
 
 @Injectable()
@@ -25,7 +25,7 @@ export class Changes {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly media: MediaFolder,
+    private readonly pdfs: CompanyPdfs,
   ) {}
 
   /**
@@ -38,7 +38,7 @@ export class Changes {
     within: Database = this.database,
   ): Promise<Result> {
     const discarded: string[] = [];
-    const discardFile = (key: string): void => void discarded.push(key);
+    const discardPdf = (key: string): void => void discarded.push(key);
     const outcome = await within.transaction(async (database) => {
       const [company] = await database
         .select()
@@ -65,12 +65,12 @@ export class Changes {
         companyName: company.name,
         now,
         audit,
-        discardFile,
+        discardPdf,
       });
       await insertMany(database, auditLog, rows);
       return result;
     });
-    for (const key of discarded) await this.media.remove(key);
+    for (const key of discarded) await this.pdfs.remove(key);
     return outcome;
   }
 }

@@ -3,7 +3,7 @@ import { Injectable } from "@nestjs/common";
 import { Database, onlyRow } from "../../database/database";
 import { payslips, ratings } from "../../database/schema/career";
 import { toPayslip } from "../../database/to-wire";
-import { MediaFolder } from "../../platform/media-folder";
+import { CompanyPdfs } from "../../documents/company-pdfs";
 import { sha256 } from "../../platform/secrets";
 import type { Admin } from "../access/admin.guard";
 import { Changes } from "../audit/changes";
@@ -20,7 +20,7 @@ export class MonthlyService {
   constructor(
     private readonly database: Database,
     private readonly changes: Changes,
-    private readonly media: MediaFolder,
+    private readonly pdfs: CompanyPdfs,
   ) {}
 
   async listPayslips(
@@ -42,7 +42,7 @@ export class MonthlyService {
       await requireDriver(change, driverId);
       await setPayslips(change, [{ driverId, month, netFils: toFils(netKwd), companyPdfSha256 }]);
       const payslip = onlyRow(await this.listPayslips(admin, given, change.database));
-      if (pdf) await this.media.write(payslip.pdfKey, pdf);
+      if (pdf) await this.pdfs.store(payslip.pdfKey, pdf);
       return payslip;
     });
   }

@@ -63,7 +63,7 @@ export async function setPayslips(
     if (!tally.differs(stored, payslip)) return [];
     const { driverId, month, netFils, companyPdfSha256 = null } = payslip;
     const id = stored?.id ?? randomUUID();
-    if (stored?.companyPdfSha256) change.discardFile(stored.pdfKey);
+    if (stored?.companyPdfSha256) change.discardPdf(stored.pdfKey);
     change.audit("payslip.set", id, { driverId, month, netKwd: toKwd(netFils) });
     return [{ id, driverId, month, netFils, companyPdfSha256, pdfKey: randomUUID() }];
   });

@@ -11,7 +11,7 @@ import { isWorkbook, readWorkbook } from "./workbook";
 
 const ROWS_BETWEEN_YIELDS = 500;
 const totalWord = vocabulary({
-  total: ["totals", "grand total", "sum", "المجموع", "مجموع", "الإجمالي", "إجمالي"],
+  total: ["total", "totals", "grand total", "sum", "المجموع", "مجموع", "الإجمالي", "إجمالي"],
 });
 
 interface TableOptions {

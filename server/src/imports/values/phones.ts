@@ -1,3 +1,4 @@
+import { compact } from "@driver-shifts/domain/digits";
 import { readPhone } from "../../accounts/phone";
 import { refuseIfShortened } from "./numbers";
 import { refuseValue } from "./unreadable";
@@ -7,8 +8,9 @@ const FIGURE = /^\d{1,3}(,?\d{3})+(\.0{1,3})?$/;
 
 export function readPhoneCell(text: string): string {
   refuseIfShortened(text);
-  return (
-    readPhone(FIGURE.test(text) ? text.replace(/,|\.0+$/g, "") : text) ??
-    refuseValue(text, "is not a phone number. Give 8 digits, or + and the country's code.")
-  );
+  const typed = FIGURE.test(text) ? text.replace(/,|\.0+$/g, "") : compact(text);
+  const phone = readPhone(typed);
+  // Of two numbers in a cell, libphonenumber takes the second for the first one's extension.
+  if (phone && typed.replace(/\D/g, "").endsWith(phone.slice(-7))) return phone;
+  return refuseValue(text, "is not a phone number. Give 8 digits, or + and the country's code.");
 }

@@ -15,13 +15,13 @@ export function folded(text: string): string {
     .replace(/[ىی]/g, "ي");
 }
 
-/** Finds a key by any of its spellings, the key itself included. */
+/** Finds a key by any of its spellings. */
 export function vocabulary<Key extends string>(
   spellings: Record<Key, readonly string[]>,
 ): (text: string) => Key | undefined {
   const keys = Object.keys(spellings) as Key[];
   const known = new Map(
-    keys.flatMap((key) => [key, ...spellings[key]].map((word) => [folded(word), key] as const)),
+    keys.flatMap((key) => spellings[key].map((word) => [folded(word), key] as const)),
   );
   return (text) => known.get(folded(text));
 }
@@ -40,6 +40,7 @@ export function readText(text: string): string {
   if (/^\?{2}[?\s.,]*$/.test(text)) {
     refuseValue(text, 'has lost its letters. Save the original as "CSV UTF-8" or as .xlsx.');
   }
+  if (/^#(N\/A|[A-Z/0]+[!?])$/.test(text)) refuseValue(text, "is a spreadsheet's error.");
   return printable(text, MAX_TEXT_LENGTH);
 }
 
@@ -62,11 +63,11 @@ export function readPlate(text: string): string {
 }
 
 const languageOf = vocabulary<Language>({
-  ar: [LANGUAGE_NAMES.ar, "Arabic", "عربي", "عربية"],
-  en: [LANGUAGE_NAMES.en, "الإنجليزية", "إنجليزي", "الإنكليزية"],
-  ur: [LANGUAGE_NAMES.ur, "Urdu", "الأردية", "أوردو"],
-  hi: [LANGUAGE_NAMES.hi, "हिंदी", "Hindi", "الهندية", "هندي"],
-  bn: [LANGUAGE_NAMES.bn, "Bengali", "Bangla", "البنغالية", "بنغالي"],
+  ar: ["ar", LANGUAGE_NAMES.ar, "Arabic", "عربي", "عربية"],
+  en: ["en", LANGUAGE_NAMES.en, "الإنجليزية", "إنجليزي", "الإنكليزية"],
+  ur: ["ur", LANGUAGE_NAMES.ur, "Urdu", "الأردية", "أوردو"],
+  hi: ["hi", LANGUAGE_NAMES.hi, "हिंदी", "Hindi", "الهندية", "هندي"],
+  bn: ["bn", LANGUAGE_NAMES.bn, "Bengali", "Bangla", "البنغالية", "بنغالي"],
 });
 
 export function readLanguage(text: string): Language {
@@ -74,10 +75,19 @@ export function readLanguage(text: string): Language {
 }
 
 const vehicleTypeOf = vocabulary<VehicleType>({
-  motorbike: ["motorcycle", "bike", "scooter", "دراجة", "دراجة نارية", "دراجة آلية", "سيكل"],
-  car: ["sedan", "saloon", "سيارة", "صالون"],
-  van: ["فان"],
-  truck: ["lorry", "شاحنة", "لوري"],
+  motorbike: [
+    "motorbike",
+    "motorcycle",
+    "bike",
+    "scooter",
+    "دراجة",
+    "دراجة نارية",
+    "دراجة آلية",
+    "سيكل",
+  ],
+  car: ["car", "sedan", "saloon", "سيارة", "صالون"],
+  van: ["van", "فان"],
+  truck: ["truck", "lorry", "شاحنة", "لوري"],
 });
 
 export function readVehicleType(text: string): VehicleType {

@@ -14,8 +14,8 @@ export type DrawnZone = Pick<Zone, "name" | "nameAr" | "polygon">;
 const MAX_JSON_VALUES = 25 * MAX_ZONE_VERTICES;
 
 const propertyOf = vocabulary({
-  name: ["name en", "zone", "zone name", "title", "الاسم", "المنطقة", "اسم المنطقة"],
-  nameAr: ["arabic name", "الاسم العربي", "الاسم بالعربية"],
+  name: ["name", "name en", "zone", "zone name", "title", "الاسم", "المنطقة", "اسم المنطقة"],
+  nameAr: ["name ar", "arabic name", "الاسم العربي", "الاسم بالعربية"],
 });
 
 const feature = z.object({
