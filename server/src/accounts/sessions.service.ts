@@ -1,7 +1,7 @@
 import { DAY_MS } from "@driver-shifts/domain/calendar";
 import type { Tokens } from "@driver-shifts/domain/wire/account";
 import { Injectable } from "@nestjs/common";
-import { and, eq, gt, lte, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, lte, sql, type SQL } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import { Database, onlyRow } from "../database/database";
 import { sessions } from "../database/schema/access";
@@ -13,6 +13,7 @@ import { AccessTokens } from "./access-tokens";
 
 const IDLE_LIMIT_MS = 60 * DAY_MS;
 const AGE_LIMIT_MS = 365 * DAY_MS;
+const MAX_SESSIONS = 10;
 
 interface RefreshToken {
   secret: string;
@@ -61,6 +62,13 @@ export class SessionsService {
       })
       .returning()
       .then(onlyRow);
+    const surplus = database
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.driverId, driverId))
+      .orderBy(desc(sessions.expiresAt))
+      .offset(MAX_SESSIONS);
+    await database.delete(sessions).where(inArray(sessions.id, surplus));
     return this.tokensOf(session, secret);
   }
 

@@ -11,7 +11,7 @@ import { Throttle, type ThrottleRule } from "../platform/throttle";
 import type { ReceivedPhoto } from "./photo-upload";
 
 /** Thousands of photos as the app sends them, yet too little for one account to fill the disk. */
-const DAILY_UPLOAD: ThrottleRule = {
+export const DAILY_UPLOAD: ThrottleRule = {
   name: "kilobytes of photos from one driver",
   limit: 1_000_000,
   windowMs: DAY_MS,

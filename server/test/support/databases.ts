@@ -1,6 +1,7 @@
+import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { Client } from "pg";
-import type { OpenDatabase } from "../../src/database/database";
+import type { Database, OpenDatabase } from "../../src/database/database";
 import { openDatabase } from "../../src/database/open-database";
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || undefined;
@@ -30,4 +31,16 @@ export async function openTestDatabase(): Promise<OpenDatabase> {
   const { url, drop } = await createPostgresDatabase(POSTGRES_URL);
   const { database, close } = await openDatabase({ url });
   return { database, close: () => close().then(drop) };
+}
+
+/** Every row of every table, each as its table's name and its JSON. */
+export async function storedRows(database: Database) {
+  const tables = await database.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public'`,
+  );
+  const selects = tables.rows.map(
+    ({ name }) => sql`select ${name}::text || to_json(stored) as text from ${sql.identifier(name)} stored`,
+  );
+  const { rows } = await database.execute<{ text: string }>(sql.join(selects, sql` union all `));
+  return rows.map(({ text }) => text).sort();
 }

@@ -4,7 +4,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pino } from "pino";
-import { afterAll, beforeAll, beforeEach } from "vitest";
+import { afterAll, beforeAll, beforeEach, onTestFinished } from "vitest";
 import { InvitationsService } from "../../src/accounts/invitations.service";
 import { createServer } from "../../src/create-server";
 import { onlyRow, type Database } from "../../src/database/database";
@@ -34,6 +34,14 @@ export class TestServer {
   /** Calls as the holder of a token, or as nobody. */
   client(token?: string) {
     return new Client(this.url, token);
+  }
+
+  /** Another instance on the same database and folder, until the test ends. */
+  async addInstance(overrides: Partial<ServerOptions> = {}) {
+    const app = await createServer({ ...this.options, ...overrides });
+    onTestFinished(() => app.close());
+    await app.listen(0, "127.0.0.1");
+    return new Client(await app.getUrl());
   }
 
   async addCompany(name = "Gulf Deliveries") {
