@@ -341,13 +341,17 @@ CREATE INDEX "drivers_by_person" ON "drivers" USING btree ("person_id");--> stat
 CREATE INDEX "people_awaiting_erasure" ON "people" USING btree ("deletion_requested_at") WHERE "people"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "custody_items_by_driver" ON "custody_items" USING btree ("driver_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "custody_items_by_company" ON "custody_items" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "custody_items_pending" ON "custody_items" USING btree ("company_id","created_at","id") WHERE "custody_items"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "fault_reports_by_driver" ON "fault_reports" USING btree ("driver_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "fault_reports_by_company" ON "fault_reports" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "fault_reports_unclosed" ON "fault_reports" USING btree ("company_id","created_at","id") WHERE "fault_reports"."status" <> 'closed';--> statement-breakpoint
 CREATE INDEX "hr_requests_by_driver" ON "hr_requests" USING btree ("driver_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "hr_requests_by_company" ON "hr_requests" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "hr_requests_pending" ON "hr_requests" USING btree ("company_id","created_at","id") WHERE "hr_requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "inspections_by_driver" ON "inspections" USING btree ("driver_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_by_company" ON "inspections" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "photos_by_driver" ON "photos" USING btree ("driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_one_active_per_driver" ON "shifts" USING btree ("driver_id") WHERE "shifts"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "shifts_by_driver" ON "shifts" USING btree ("driver_id","start_at","id");--> statement-breakpoint
-CREATE INDEX "shifts_by_company" ON "shifts" USING btree ("company_id","start_at","id");
+CREATE INDEX "shifts_by_company" ON "shifts" USING btree ("company_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "shifts_flagged" ON "shifts" USING btree ("company_id","start_at","id") WHERE "shifts"."flags" <> '{}';

@@ -1,5 +1,6 @@
 import { Module } from "@nestjs/common";
 import { CareerController } from "./career/career.controller";
+import { DocumentsModule } from "./documents/documents.module";
 import { DriverController } from "./driver/driver.controller";
 import { FleetController } from "./fleet/fleet.controller";
 import { MediaController } from "./media/media.controller";
@@ -10,6 +11,7 @@ import { SyncService } from "./sync/sync.service";
 
 /** Every route that a signed-in driver calls. */
 @Module({
+  imports: [DocumentsModule],
   controllers: [
     CareerController,
     DriverController,

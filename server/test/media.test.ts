@@ -23,22 +23,33 @@ beforeEach(async () => {
 const upload = (bytes?: Uint8Array) => driver.post("/media", photoForm(photoId, "receipt", bytes));
 
 async function storedFiles() {
-  const entries = await readdir(server.options.mediaFolder, { recursive: true, withFileTypes: true });
+  const entries = await readdir(server.options.mediaFolder, {
+    recursive: true,
+    withFileTypes: true,
+  });
   return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
 }
 
-test.each(["jpeg", "png", "webp"] as const)("a %s comes back as it was sent, under its true type", async (format) => {
-  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: "green" } }).toFormat(format).toBuffer();
-  expect((await upload(bytes)).body).toEqual({ remoteKey: photoId });
-  const file = await driver.get(`/files/${photoId}`);
-  expect(file.bytes).toEqual(bytes);
-  expect(file.headers.get("content-type")).toBe(`image/${format}`);
-  expect(file.headers.get("content-disposition")).toBe(`attachment; filename="${photoId}.${format}"`);
-});
+test.each(["jpeg", "png", "webp"] as const)(
+  "a %s comes back as it was sent, under its true type",
+  async (format) => {
+    const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: "green" } })
+      .toFormat(format)
+      .toBuffer();
+    expect((await upload(bytes)).body).toEqual({ remoteKey: photoId });
+    const file = await driver.get(`/files/${photoId}`);
+    expect(file.bytes).toEqual(bytes);
+    expect(file.headers.get("content-type")).toBe(`image/${format}`);
+    expect(file.headers.get("content-disposition")).toBe(
+      `attachment; filename="${photoId}.${format}"`,
+    );
+  },
+);
 
 test("the file may come before the fields", async () => {
   const form = new FormData();
-  for (const [name, value] of [...photoForm(photoId, "slip", somePhoto(300_000))].reverse()) form.append(name, value);
+  for (const [name, value] of [...photoForm(photoId, "slip", somePhoto(300_000))].reverse())
+    form.append(name, value);
   expect(await driver.ok("POST", "/media", form)).toEqual({ remoteKey: photoId });
 });
 
@@ -62,7 +73,11 @@ test("the file and its folder's entry are flushed before the reply", async () =>
 test("10 MB is taken, and more is refused by name", async () => {
   for (const bytes of [MAX_PHOTO_BYTES + 1, 3 * MAX_PHOTO_BYTES]) {
     const { status, body } = await upload(somePhoto(bytes));
-    expect({ status, ...body }).toEqual({ status: 413, code: "photo_too_large", message: expect.stringContaining("10 MB") });
+    expect({ status, ...body }).toEqual({
+      status: 413,
+      code: "photo_too_large",
+      message: expect.stringContaining("10 MB"),
+    });
   }
   expect(await storedFiles()).toEqual([]);
   expect((await upload(somePhoto(MAX_PHOTO_BYTES))).status).toBe(200);
@@ -81,14 +96,20 @@ test.each([
 test("an id that is a path, and a body that is no form, are refused", async () => {
   expect((await driver.post("/media", photoForm("../../escape", "slip"))).status).toBe(422);
   expect((await driver.post("/media", { photoId })).status).toBe(400);
-  expect((await driver.post("/media", "junk", { "content-type": "multipart/form-data; boundary=x" })).status).toBe(400);
+  expect(
+    (await driver.post("/media", "junk", { "content-type": "multipart/form-data; boundary=x" }))
+      .status,
+  ).toBe(400);
   expect((await driver.get("/files/..%2F..%2Fescape")).status).toBe(404);
   expect(await storedFiles()).toEqual([]);
 });
 
 test("an upload that is cut off leaves nothing, and can be sent again", async () => {
   const form = new Response(photoForm(photoId, "slip", somePhoto(200_000)));
-  const headers = { authorization: `Bearer ${driver.token}`, "content-type": form.headers.get("content-type")! };
+  const headers = {
+    authorization: `Bearer ${driver.token}`,
+    "content-type": form.headers.get("content-type")!,
+  };
   const cut = request(`${server.url}/media`, { method: "POST", headers });
   cut.write(Buffer.from(await form.arrayBuffer(), 0, 100_000));
   await expect.poll(storedFiles, { timeout: 30_000 }).toHaveLength(1);
@@ -98,16 +119,26 @@ test("an upload that is cut off leaves nothing, and can be sent again", async ()
   expect((await upload()).status).toBe(200);
 });
 
-test.each(["fill", "keep"] as const)("a full disk at %s is a failure to try again, and no record can name the photo", async (step) => {
-  const full = Object.assign(new Error("ENOSPC: no space left on device"), { syscall: "write" });
-  vi.spyOn(server.app.get(MediaFolder), step).mockRejectedValueOnce(full);
-  using printed = vi.spyOn(console, "error").mockReturnValue();
-  expect((await upload()).body).toEqual({ code: "server_error", message: "The server failed. Try again later." });
-  expect(printed).toHaveBeenCalledWith(expect.stringContaining("ENOSPC"));
-  const { body } = await driver.sync("custodyItem", "create", expense({ receiptPhotoId: photoId }));
-  expect(body.code).toBe("photo_missing");
-  expect((await upload()).status).toBe(200);
-});
+test.each(["fill", "keep"] as const)(
+  "a full disk at %s is a failure to try again, and no record can name the photo",
+  async (step) => {
+    const full = Object.assign(new Error("ENOSPC: no space left on device"), { syscall: "write" });
+    vi.spyOn(server.app.get(MediaFolder), step).mockRejectedValueOnce(full);
+    using printed = vi.spyOn(console, "error").mockReturnValue();
+    expect((await upload()).body).toEqual({
+      code: "server_error",
+      message: "The server failed. Try again later.",
+    });
+    expect(printed).toHaveBeenCalledWith(expect.stringContaining("ENOSPC"));
+    const { body } = await driver.sync(
+      "custodyItem",
+      "create",
+      expense({ receiptPhotoId: photoId }),
+    );
+    expect(body.code).toBe("photo_missing");
+    expect((await upload()).status).toBe(200);
+  },
+);
 
 test("one driver cannot fill the disk", async () => {
   await server.app.get(Throttle).take(DAILY_UPLOAD, driver.id, DAILY_UPLOAD.limit - 100);

@@ -25,7 +25,9 @@ describe("a long list", () => {
     const times = [hoursAgo(1), hoursAgo(2)];
     for (let count = 0; count < 7; count += 1) await add(expense({ createdAt: times[count % 2] }));
     const whole = await read("/custody");
-    expect(whole).toMatchObject([0, 0, 0, 0, 1, 1, 1].map((index) => ({ createdAt: times[index] })));
+    expect(whole).toMatchObject(
+      [0, 0, 0, 0, 1, 1, 1].map((index) => ({ createdAt: times[index] })),
+    );
     expect(await read("/custody?limit=3")).toEqual(whole.slice(0, 3));
     expect(await read(`/custody?limit=3&before=${whole[2].id}`)).toEqual(whole.slice(3, 6));
     expect(await read(`/custody?before=${whole[6].id}`)).toEqual([]);
@@ -45,9 +47,17 @@ test("custody can be read by kind", async () => {
 });
 
 test("the balance is cash issued, less cash returned and approved expenses", async () => {
-  const cash = { driverId: driver.id, companyId: driver.companyId, kind: "cash", status: "approved", createdAt: new Date() } as const;
+  const cash = {
+    driverId: driver.id,
+    companyId: driver.companyId,
+    kind: "cash",
+    status: "approved",
+    createdAt: new Date(),
+  } as const;
   for (const direction of ["issued", "issued", "issued", "returned"] as const) {
-    await server.database.insert(custodyItems).values({ ...cash, id: randomUUID(), direction, amountFils: 999_999_999 });
+    await server.database
+      .insert(custodyItems)
+      .values({ ...cash, id: randomUUID(), direction, amountFils: 999_999_999 });
   }
   await company.decide(custodyItems, (await add(expense({ amountKwd: "1.005" }))).id, "approved");
   await company.decide(custodyItems, (await add(expense({ amountKwd: "7" }))).id, "rejected");
@@ -68,7 +78,12 @@ test("the vehicle and its maintenance follow the assignment", async () => {
   const done = { vehicleId, task: "Oil change", lastDoneKm: 7000, lastDoneAt: "2026-09-30" };
   await server.database.insert(maintenanceRules).values({ companyId, ...rule });
   await server.database.insert(maintenanceRecords).values(done);
-  expect(await read("/vehicle")).toEqual({ id: vehicleId, plate: expect.any(String), type: "car", currentOdometerKm: 12_000 });
+  expect(await read("/vehicle")).toEqual({
+    id: vehicleId,
+    plate: expect.any(String),
+    type: "car",
+    currentOdometerKm: 12_000,
+  });
   expect(await read("/maintenance-rules")).toEqual([rule]);
   expect(await read("/maintenance-records")).toEqual([done]);
 
@@ -91,13 +106,18 @@ test("payslips and ratings come newest first", async () => {
     await server.database.insert(ratings).values({ driverId: driver.id, month, score: 4 });
   }
   const months = ["2026-11", "2026-10", "2026-09"];
-  expect(await read("/payslips")).toMatchObject(months.map((month) => ({ month, netKwd: "325.750" })));
+  expect(await read("/payslips")).toMatchObject(
+    months.map((month) => ({ month, netKwd: "325.750" })),
+  );
   expect(await read("/ratings")).toEqual(months.map((month) => ({ month, score: 4, comment: "" })));
 });
 
 test("a certificate carries the address that confirms it", async () => {
   const { verificationCode } = await company.issueCertificate(driver);
-  expect(certificateSchema.strict().array().parse(await read("/certificates"))).toMatchObject([
-    { verificationUrl: `https://shifts.example/verify/${verificationCode}` },
-  ]);
+  expect(
+    certificateSchema
+      .strict()
+      .array()
+      .parse(await read("/certificates")),
+  ).toMatchObject([{ verificationUrl: `https://shifts.example/verify/${verificationCode}` }]);
 });

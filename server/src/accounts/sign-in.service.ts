@@ -7,7 +7,7 @@ import { readDriver } from "../driver/read-driver";
 import type { SignedInDriver } from "../http/access";
 import { Clock } from "../platform/clock";
 import { Throttle } from "../platform/throttle";
-import { adoptStrandedCertificates } from "./change-of-number";
+import { settleChangeOfNumber } from "./change-of-number";
 import { InvitationsService } from "./invitations.service";
 import { codeExpired, OneTimeCodesService, WRONG_GUESSES } from "./one-time-codes.service";
 import { requirePhone } from "./phone";
@@ -69,9 +69,10 @@ export class SignInService {
       .update(drivers)
       .set({ personId, activatedAt: now })
       .where(eq(drivers.id, driver.id));
-    if (driver.personId !== personId) {
+    if (driver.personId && driver.personId !== personId) {
       await this.sessions.endAll(driver.id, transaction);
-      await adoptStrandedCertificates(transaction, driver.id, personId);
+      const move = { driverId: driver.id, fromPersonId: driver.personId, toPersonId: personId };
+      await settleChangeOfNumber(transaction, move);
     }
     return { driverId: driver.id, companyId: driver.companyId, personId };
   }

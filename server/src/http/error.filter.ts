@@ -25,6 +25,8 @@ export class ErrorFilter implements ExceptionFilter {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const { status, code, message, details } = this.explain(error, reply.request);
     const entity = namesEntity.safeParse(reply.request.body).data;
+    // An upload refused halfway would otherwise stall its sender and hold the connection.
+    reply.request.raw.unpipe().resume();
     if (status === 401) reply.header("www-authenticate", "Bearer");
     if (details.retryAfterSeconds) reply.header("retry-after", details.retryAfterSeconds);
     const body: ErrorReply = { code, message, ...entity, ...details };

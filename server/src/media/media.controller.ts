@@ -3,6 +3,7 @@ import { id } from "@driver-shifts/domain/wire/values";
 import { Controller, Get, Param, Post, Req, StreamableFile } from "@nestjs/common";
 import { ApiBody, ApiConsumes, ApiOperation } from "@nestjs/swagger";
 import type { FastifyRequest } from "fastify";
+import { DocumentsService } from "../documents/documents.service";
 import { CurrentDriver, type SignedInDriver } from "../http/access";
 import { notFound } from "../http/api-error";
 import { Answers } from "../http/openapi";
@@ -15,6 +16,7 @@ export class MediaController {
   constructor(
     private readonly media: MediaFolder,
     private readonly photos: PhotosService,
+    private readonly documents: DocumentsService,
   ) {}
 
   @Post("media")
@@ -49,7 +51,9 @@ export class MediaController {
     @CurrentDriver() driver: SignedInDriver,
   ): Promise<StreamableFile> {
     const key = id.safeParse(named).data;
-    const file = key && (await this.photos.readOwn(key, driver));
+    const file =
+      key &&
+      ((await this.photos.readOwn(key, driver)) ?? (await this.documents.pdfFor(driver, key)));
     if (!file) throw notFound("The file");
     return file;
   }

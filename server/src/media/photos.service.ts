@@ -44,8 +44,10 @@ export class PhotosService {
 
   async readOwn(id: string, driver: SignedInDriver): Promise<StreamableFile | null> {
     const type = await this.typeOfOwn(id, driver, this.database);
-    const file = type ? await this.media.read(id) : null;
-    return file && new StreamableFile(file.stream, { type, length: file.bytes });
+    if (!type) return null;
+    const file = await this.media.read(id);
+    const disposition = `attachment; filename="${id}.${type.replace("image/", "")}"`;
+    return file && new StreamableFile(file.stream, { type, disposition, length: file.bytes });
   }
 
   private async typeOfOwn(

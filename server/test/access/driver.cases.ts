@@ -12,7 +12,10 @@ const SECRET = "Known to the owner alone";
 const open = (arrange?: AccessCase["arrange"]): AccessCase => ({ audience: "public", arrange });
 const own = (arrange?: AccessCase["arrange"]): AccessCase => ({ audience: "driver", arrange });
 
-function listOf(entity: string, payloadOf: (owner: TestDriver) => { id: string } | Promise<{ id: string }>) {
+function listOf(
+  entity: string,
+  payloadOf: (owner: TestDriver) => { id: string } | Promise<{ id: string }>,
+) {
   return own(async ({ owner }) => ({
     secrets: [(await store(owner, entity, await payloadOf(owner))).id],
   }));
@@ -22,7 +25,9 @@ export default {
   "GET /health": open(),
   "GET /ready": open(),
   "GET /openapi.json": open(),
-  "POST /auth/invitations/validate": open(({ owner: { phone } }) => ({ body: { phone, code: "GUESS" } })),
+  "POST /auth/invitations/validate": open(({ owner: { phone } }) => ({
+    body: { phone, code: "GUESS" },
+  })),
   "POST /auth/otp/request": open(({ owner: { phone } }) => ({ body: { phone } })),
   "POST /auth/otp/verify": open(({ server, owner: { phone } }) => ({
     body: { phone, otp: server.sms.lastOtp(phone) },
@@ -65,11 +70,15 @@ export default {
     return { companySecrets: [SECRET] };
   }),
   "GET /maintenance-rules": own(async ({ server, owner: { companyId } }) => {
-    await server.database.insert(maintenanceRules).values({ companyId, vehicleType: "car", task: SECRET, everyKm: 5000 });
+    await server.database
+      .insert(maintenanceRules)
+      .values({ companyId, vehicleType: "car", task: SECRET, everyKm: 5000 });
     return { companySecrets: [SECRET] };
   }),
   "GET /maintenance-records": own(async ({ server, owner: { vehicleId } }) => {
-    await server.database.insert(maintenanceRecords).values({ vehicleId, task: SECRET, lastDoneKm: 7000, lastDoneAt: "2026-01-01" });
+    await server.database
+      .insert(maintenanceRecords)
+      .values({ vehicleId, task: SECRET, lastDoneKm: 7000, lastDoneAt: "2026-01-01" });
     return { secrets: [SECRET] };
   }),
 
@@ -77,7 +86,9 @@ export default {
     secrets: [(await new CompanyActs(server).issuePayslip(owner)).pdfKey],
   })),
   "GET /ratings": own(async ({ server, owner }) => {
-    await server.database.insert(ratings).values({ driverId: owner.id, month: "2026-10", score: 4, comment: SECRET });
+    await server.database
+      .insert(ratings)
+      .values({ driverId: owner.id, month: "2026-10", score: 4, comment: SECRET });
     return { secrets: [SECRET] };
   }),
   "GET /certificates": own(async ({ server, owner }) => ({

@@ -19,6 +19,8 @@ export interface Attempt {
   secrets?: string[];
   /** What a colleague may see, but nobody outside the company. */
   companySecrets?: string[];
+  /** What this route shows on purpose, such as a name on a certificate or a number that was sent to it. */
+  shown?: string[];
 }
 
 export interface AccessCase {

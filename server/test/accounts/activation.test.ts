@@ -29,9 +29,15 @@ describe("an invitation", () => {
   test("signs the driver in, however its code and number are typed", async () => {
     const { code, phone, driverId } = await server.invite({ phone: "+96550001234" });
     const typed = ` ${code.slice(0, 4)}-${code.slice(4).toLowerCase()}`;
-    expect((await validate({ code: typed, phone: "٥٠٠٠ ١٢٣٤" })).body).toEqual({ resendAfterSeconds: 30 });
+    expect((await validate({ code: typed, phone: "٥٠٠٠ ١٢٣٤" })).body).toEqual({
+      resendAfterSeconds: 30,
+    });
     const { body } = await verify("00965 5000-1234", server.sms.lastOtp(phone));
-    expect(signInSchema.parse(body).driver).toMatchObject({ id: driverId, phone, offersConsent: false });
+    expect(signInSchema.parse(body).driver).toMatchObject({
+      id: driverId,
+      phone,
+      offersConsent: false,
+    });
   });
 
   test("is refused with a wrong code, another's number or no number, and sends nothing", async () => {
@@ -48,13 +54,19 @@ describe("an invitation", () => {
     server.clock.offsetMs = 13 * DAY_MS;
     expect((await validate(invitation)).status).toBe(200);
     server.clock.offsetMs = 14 * DAY_MS;
-    expect(await validate(invitation)).toMatchObject({ status: 410, body: { code: "invitation_expired" } });
+    expect(await validate(invitation)).toMatchObject({
+      status: 410,
+      body: { code: "invitation_expired" },
+    });
   });
 
   test("works once, and a driver who missed the reply signs in by phone", async () => {
     const invitation = await server.invite();
     await server.activate(invitation);
-    expect(await validate(invitation)).toMatchObject({ status: 410, body: { code: "invitation_used" } });
+    expect(await validate(invitation)).toMatchObject({
+      status: 410,
+      body: { code: "invitation_used" },
+    });
     expect((await signInByPhone(invitation.phone)).body.driver.id).toBe(invitation.driverId);
   });
 

@@ -76,7 +76,8 @@ test("wrong guesses are counted against the true address, which only a trusted p
   const behindProxy = await server.addInstance({ trustedProxies: ["127.0.0.1"] });
   const guessFrom = async (address: string, client = server.client()) => {
     const guess = { phone, code: "WRONG" };
-    return (await client.post("/auth/invitations/validate", guess, { "x-forwarded-for": address })).status;
+    return (await client.post("/auth/invitations/validate", guess, { "x-forwarded-for": address }))
+      .status;
   };
   await server.app.get(Throttle).take(WRONG_GUESSES, "127.0.0.1", WRONG_GUESSES.limit - 1);
   expect(await guessFrom("192.0.2.1")).toBe(404);
@@ -87,7 +88,11 @@ test("wrong guesses are counted against the true address, which only a trusted p
 test("addresses in one IPv6 network share a count", async () => {
   const behindProxy = await server.addInstance({ trustedProxies: ["127.0.0.1"] });
   const answers = await together(WRONG_GUESSES.limit + 1, (index) =>
-    behindProxy.post("/auth/otp/verify", { phone, otp: "wrong" }, { "x-forwarded-for": `2001:db8::${index}` }),
+    behindProxy.post(
+      "/auth/otp/verify",
+      { phone, otp: "wrong" },
+      { "x-forwarded-for": `2001:db8::${index}` },
+    ),
   );
   expect(answers.rate_limited).toBe(1);
 });
@@ -121,7 +126,11 @@ test("no code or token is stored as it was given", async () => {
   const { session } = await server.activate(invitation);
   await request();
   const stored = (await storedRows(server.database)).join();
-  for (const secret of [invitation.code, `"${server.sms.lastOtp(phone)}"`, session.refreshToken.slice(0, 20)]) {
+  for (const secret of [
+    invitation.code,
+    `"${server.sms.lastOtp(phone)}"`,
+    session.refreshToken.slice(0, 20),
+  ]) {
     expect(stored).not.toContain(secret);
   }
 });

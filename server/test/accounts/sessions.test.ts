@@ -46,7 +46,11 @@ test("an altered, unsigned or misplaced token is refused, and ends nothing", asy
   const [header, claims, signature] = accessToken.split(".");
   const otherClaims = (await server.addDriver()).token!.split(".")[1];
   const unsigned = Buffer.from('{"alg":"none","typ":"JWT"}').toString("base64url");
-  for (const forged of [`${header}.${otherClaims}.${signature}`, `${unsigned}.${claims}.`, refreshToken]) {
+  for (const forged of [
+    `${header}.${otherClaims}.${signature}`,
+    `${unsigned}.${claims}.`,
+    refreshToken,
+  ]) {
     expect(await statusWith({ accessToken: forged })).toBe(401);
   }
   expect((await refresh({ refreshToken: refreshToken.replace(".0.", ".1.") })).status).toBe(401);

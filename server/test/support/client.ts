@@ -100,7 +100,9 @@ export class DriverClient extends Client {
 /** Sends requests at the same instant, and counts the replies by error code, or else by status. */
 export async function together(count: number, send: (index: number) => ReturnType<Client["call"]>) {
   const tally: Record<string, number> = {};
-  for (const { status, body } of await Promise.all(Array.from({ length: count }, (_, index) => send(index)))) {
+  for (const { status, body } of await Promise.all(
+    Array.from({ length: count }, (_, index) => send(index)),
+  )) {
     const answer = body?.code ?? status;
     tally[answer] = (tally[answer] ?? 0) + 1;
   }

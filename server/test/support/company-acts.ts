@@ -29,7 +29,11 @@ export class CompanyActs {
     ]);
   }
 
-  async decide(table: typeof custodyItems | typeof faultReports | typeof hrRequests, id: string, status: string) {
+  async decide(
+    table: typeof custodyItems | typeof faultReports | typeof hrRequests,
+    id: string,
+    status: string,
+  ) {
     await this.database
       .update(table)
       .set({ status: sql`${status}`, version: sql`${table.version} + 1` })
@@ -46,7 +50,14 @@ export class CompanyActs {
     const terms = { role: "Driver", fromDate: "2024-01-01", toDate: "2025-12-31" };
     return this.database
       .insert(certificates)
-      .values({ driverId, personId, fullName, companyName, ...terms, verificationCode: randomCode(10) })
+      .values({
+        driverId,
+        personId,
+        fullName,
+        companyName,
+        ...terms,
+        verificationCode: randomCode(10),
+      })
       .returning()
       .then(onlyRow);
   }
@@ -56,9 +67,18 @@ export class CompanyActs {
     const companyId = await this.server.addCompany("Desert Express");
     const { id: vacancyId } = await this.database
       .insert(vacancies)
-      .values({ companyId, role: "Van driver", salaryFils: 300_000, expiresAt: this.server.clock.after(DAY_MS) })
+      .values({
+        companyId,
+        role: "Van driver",
+        salaryFils: 300_000,
+        expiresAt: this.server.clock.after(DAY_MS),
+      })
       .returning()
       .then(onlyRow);
-    return this.database.insert(jobOffers).values({ vacancyId, personId }).returning().then(onlyRow);
+    return this.database
+      .insert(jobOffers)
+      .values({ vacancyId, personId })
+      .returning()
+      .then(onlyRow);
   }
 }

@@ -39,7 +39,8 @@ export async function storedRows(database: Database) {
     sql`select tablename as name from pg_tables where schemaname = 'public'`,
   );
   const selects = tables.rows.map(
-    ({ name }) => sql`select ${name}::text || to_json(stored) as text from ${sql.identifier(name)} stored`,
+    ({ name }) =>
+      sql`select ${name}::text || to_json(stored) as text from ${sql.identifier(name)} stored`,
   );
   const { rows } = await database.execute<{ text: string }>(sql.join(selects, sql` union all `));
   return rows.map(({ text }) => text).sort();

@@ -15,7 +15,8 @@ beforeEach(async () => {
   ({ id } = await new CompanyActs(server).offerJob(driver));
 });
 
-const answer = (status: string, savedAt?: string) => driver.sync("jobOffer", "update", { id, status }, { savedAt });
+const answer = (status: string, savedAt?: string) =>
+  driver.sync("jobOffer", "update", { id, status }, { savedAt });
 
 test("an offer is answered once, also after the employment has ended", async () => {
   await server.database.update(drivers).set({ endedAt: new Date(hoursAgo(1)) });
@@ -37,7 +38,11 @@ test("an expired offer is hidden, but takes an answer that was saved in time", a
 test("without consent nothing is offered, shown or answered", async () => {
   await driver.ok("PUT", "/driver/consent", { offersConsent: false });
   expect(await driver.ok("GET", "/job-offers")).toEqual([]);
-  expect((await answer("accepted")).body).toEqual({ code: "consent_off", message: expect.any(String), entityId: id });
+  expect((await answer("accepted")).body).toEqual({
+    code: "consent_off",
+    message: expect.any(String),
+    entityId: id,
+  });
 });
 
 test("somebody else's offer is not found", async () => {

@@ -4,7 +4,18 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { drivers } from "../../src/database/schema/people";
 import { custodyItems, faultReports, hrRequests } from "../../src/database/schema/records";
 import { CompanyActs } from "../support/company-acts";
-import { expense, fault, hoursAgo, inDays, inspection, leave, shiftEnd, shiftStart, store, supply } from "../support/records";
+import {
+  expense,
+  fault,
+  hoursAgo,
+  inDays,
+  inspection,
+  leave,
+  shiftEnd,
+  shiftStart,
+  store,
+  supply,
+} from "../support/records";
 import { testServer, type TestDriver } from "../support/test-server";
 
 const server = testServer();
@@ -15,37 +26,79 @@ beforeEach(async () => {
 });
 
 describe.each([
-  { entity: "custodyItem", table: custodyItems, decision: "approved", text: "note", payloadOf: () => supply() },
-  { entity: "faultReport", table: faultReports, decision: "in_repair", text: "description", payloadOf: fault },
-  { entity: "request", table: hrRequests, decision: "rejected", text: "reason", payloadOf: () => leave() },
+  {
+    entity: "custodyItem",
+    table: custodyItems,
+    decision: "approved",
+    text: "note",
+    payloadOf: () => supply(),
+  },
+  {
+    entity: "faultReport",
+    table: faultReports,
+    decision: "in_repair",
+    text: "description",
+    payloadOf: fault,
+  },
+  {
+    entity: "request",
+    table: hrRequests,
+    decision: "rejected",
+    text: "reason",
+    payloadOf: () => leave(),
+  },
 ])("a $entity", ({ entity, table, decision, text, payloadOf }) => {
   const edit = (record: { id: string }, fields: object = {}) =>
-    driver.sync(entity, "update", { ...record, [text]: randomUUID(), ...fields }, { key: randomUUID() });
+    driver.sync(
+      entity,
+      "update",
+      { ...record, [text]: randomUUID(), ...fields },
+      { key: randomUUID() },
+    );
 
   test("rises in version with each edit, and refuses an older one", async () => {
     const record = await store(driver, entity, payloadOf(driver));
     expect((await edit(record)).body.record.version).toBe(2);
     const newest = (await edit(record, { version: 5 })).body.record;
     expect(newest.version).toBe(5);
-    expect((await edit(record, { version: 4 })).body).toMatchObject({ code: "changed_elsewhere", record: newest });
+    expect((await edit(record, { version: 4 })).body).toMatchObject({
+      code: "changed_elsewhere",
+      record: newest,
+    });
   });
 
   test("is the company's once it has acted, and the driver gets its copy", async () => {
     const record = await store(driver, entity, payloadOf(driver));
     await company.decide(table, record.id, decision);
     const decided = { ...record, status: decision, version: 2 };
-    const refused = { status: 422, body: { code: "already_decided", entityId: record.id, record: decided } };
+    const refused = {
+      status: 422,
+      body: { code: "already_decided", entityId: record.id, record: decided },
+    };
     expect(await edit(record, { version: 2 })).toMatchObject(refused);
     expect(await driver.sync(entity, "delete", record)).toMatchObject(refused);
-    expect(await driver.sync(entity, "create", record)).toMatchObject({ status: 409, body: { record: decided } });
+    expect(await driver.sync(entity, "create", record)).toMatchObject({
+      status: 409,
+      body: { record: decided },
+    });
   });
 
   test("takes no status, note or owner from a payload", async () => {
-    const claims = { status: decision, companyNote: "Agreed", driverId: randomUUID(), companyId: randomUUID() };
+    const claims = {
+      status: decision,
+      companyNote: "Agreed",
+      driverId: randomUUID(),
+      companyId: randomUUID(),
+    };
     const record = await store(driver, entity, { ...payloadOf(driver), ...claims });
     expect((await edit(record, claims)).status).toBe(200);
     expect(await server.database.select().from(table)).toMatchObject([
-      { status: expect.stringMatching(/pending|open/), companyNote: "", driverId: driver.id, companyId: driver.companyId },
+      {
+        status: expect.stringMatching(/pending|open/),
+        companyNote: "",
+        driverId: driver.id,
+        companyId: driver.companyId,
+      },
     ]);
   });
 
@@ -56,8 +109,14 @@ describe.each([
 
     const left = entity === "request" ? { ...record, status: "cancelled", version: 2 } : null;
     const deletion = { entity, entityId: record.id, op: "delete" };
-    expect(await driver.post("/sync", deletion)).toMatchObject({ status: 200, body: { record: left } });
-    expect(await driver.post("/sync", deletion)).toMatchObject({ status: 409, body: { record: left } });
+    expect(await driver.post("/sync", deletion)).toMatchObject({
+      status: 200,
+      body: { record: left },
+    });
+    expect(await driver.post("/sync", deletion)).toMatchObject({
+      status: 409,
+      body: { record: left },
+    });
     expect((await edit(record)).body).toMatchObject({ code: "changed_elsewhere", record: left });
   });
 
@@ -84,13 +143,22 @@ test.each([
 });
 
 test("a payload has to be the record that the request names", async () => {
-  const request = { entity: "custodyItem", entityId: randomUUID(), op: "create", payload: expense() };
-  expect((await driver.post("/sync", request)).body).toMatchObject({ code: "invalid_input", field: "id" });
+  const request = {
+    entity: "custodyItem",
+    entityId: randomUUID(),
+    op: "create",
+    payload: expense(),
+  };
+  expect((await driver.post("/sync", request)).body).toMatchObject({
+    code: "invalid_input",
+    field: "id",
+  });
 });
 
 test("a refused change can be sent again under its key once it is right", async () => {
   const item = expense({ receiptPhotoId: randomUUID() });
-  const send = (fields = {}) => driver.sync("custodyItem", "create", { ...item, ...fields }, { key: "one" });
+  const send = (fields = {}) =>
+    driver.sync("custodyItem", "create", { ...item, ...fields }, { key: "one" });
   expect((await send()).body.code).toBe("photo_missing");
   expect((await send({ receiptPhotoId: await driver.upload("receipt") })).status).toBe(200);
 });
@@ -98,15 +166,27 @@ test("a refused change can be sent again under its key once it is right", async 
 test("every photo has to be the driver's own, and the vehicle the company's", async () => {
   const stranger = await server.addDriver();
   const [own, photoId] = [await driver.upload(), await stranger.upload()];
-  const codeOf = async (entity: string, payload: { id: string }) => (await driver.sync(entity, "create", payload)).body.code;
+  const codeOf = async (entity: string, payload: { id: string }) =>
+    (await driver.sync(entity, "create", payload)).body.code;
 
-  expect(await codeOf("faultReport", fault(driver, { photoIds: [own, photoId] }))).toBe("photo_missing");
-  expect(await codeOf("inspection", inspection(driver, { items: [{ code: "horn", ok: false, photoId }] }))).toBe("photo_missing");
-  expect(await codeOf("shift", await shiftStart(driver, { startPhotoId: photoId }))).toBe("photo_missing");
+  expect(await codeOf("faultReport", fault(driver, { photoIds: [own, photoId] }))).toBe(
+    "photo_missing",
+  );
+  expect(
+    await codeOf(
+      "inspection",
+      inspection(driver, { items: [{ code: "horn", ok: false, photoId }] }),
+    ),
+  ).toBe("photo_missing");
+  expect(await codeOf("shift", await shiftStart(driver, { startPhotoId: photoId }))).toBe(
+    "photo_missing",
+  );
 
   expect(await codeOf("faultReport", fault(stranger))).toBe("not_found");
   expect(await codeOf("inspection", inspection(stranger))).toBe("not_found");
-  expect(await codeOf("shift", await shiftStart(driver, { vehicleId: stranger.vehicleId }))).toBe("not_found");
+  expect(await codeOf("shift", await shiftStart(driver, { vehicleId: stranger.vehicleId }))).toBe(
+    "not_found",
+  );
 });
 
 test("an inspection cannot be changed or deleted", async () => {
@@ -132,7 +212,10 @@ test("leave is judged by the day it was saved, not the day it arrives", async ()
 });
 
 test("after an employment ends, only what was made before still arrives", async () => {
-  await server.database.update(drivers).set({ endedAt: new Date(hoursAgo(5)) }).where(eq(drivers.id, driver.id));
+  await server.database
+    .update(drivers)
+    .set({ endedAt: new Date(hoursAgo(5)) })
+    .where(eq(drivers.id, driver.id));
   const item = await store(driver, "custodyItem", expense({ createdAt: hoursAgo(6) }));
   const shift = await store(driver, "shift", await shiftStart(driver));
   await store(driver, "shift", await shiftEnd(driver, shift), "update");
@@ -147,6 +230,9 @@ test("after an employment ends, only what was made before still arrives", async 
   }
   const { phone } = driver;
   await driver.ok("POST", "/auth/otp/request", { phone });
-  const { accessToken } = await driver.ok("POST", "/auth/otp/verify", { phone, otp: server.sms.lastOtp(phone) });
+  const { accessToken } = await driver.ok("POST", "/auth/otp/verify", {
+    phone,
+    otp: server.sms.lastOtp(phone),
+  });
   expect(await server.client(accessToken).ok("GET", "/custody")).toEqual([item]);
 });

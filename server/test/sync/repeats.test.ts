@@ -17,7 +17,12 @@ beforeEach(async () => {
 
 describe.each([
   { entity: "shift", list: "/shifts", schema: shiftSchema, payloadOf: shiftStart },
-  { entity: "custodyItem", list: "/custody", schema: custodyItemSchema, payloadOf: () => expense() },
+  {
+    entity: "custodyItem",
+    list: "/custody",
+    schema: custodyItemSchema,
+    payloadOf: () => expense(),
+  },
   { entity: "inspection", list: "/inspections", schema: inspectionSchema, payloadOf: inspection },
   { entity: "faultReport", list: "/faults", schema: faultReportSchema, payloadOf: fault },
   { entity: "request", list: "/requests", schema: hrRequestSchema, payloadOf: () => leave() },
@@ -31,12 +36,15 @@ describe.each([
     expect(await driver.ok("GET", list)).toEqual([body.record]);
   });
 
-  test.each(["create", "update"])("that comes first as a %s reads back as it was answered", async (op) => {
-    const payload = await payloadOf(driver);
-    const record = await store(driver, entity, payload, op);
-    expect(schema.strict().parse(record)).toMatchObject(payload);
-    expect(await driver.ok("GET", list)).toEqual([record]);
-  });
+  test.each(["create", "update"])(
+    "that comes first as a %s reads back as it was answered",
+    async (op) => {
+      const payload = await payloadOf(driver);
+      const record = await store(driver, entity, payload, op);
+      expect(schema.strict().parse(record)).toMatchObject(payload);
+      expect(await driver.ok("GET", list)).toEqual([record]);
+    },
+  );
 
   test("is stored without a transaction", async () => {
     const payload = await payloadOf(driver);
@@ -60,7 +68,8 @@ describe.each([
   test("goes to one of two drivers who send the same id at once", async () => {
     const rivals = [driver, await server.addDriver()];
     const payloads = await Promise.all(rivals.map((rival) => payloadOf(rival)));
-    const send = (index: number) => rivals[index].sync(entity, "create", { ...payloads[index], id: payloads[0].id });
+    const send = (index: number) =>
+      rivals[index].sync(entity, "create", { ...payloads[index], id: payloads[0].id });
     expect(await together(2, send)).toEqual({ 200: 1, not_found: 1 });
   });
 });
@@ -68,19 +77,31 @@ describe.each([
 type Step = [op: string, payload: { id: string }];
 
 /** Delivers every step twice, in seeded orders, one by one or all at once, and checks what is left. */
-function inAnyOrder(entity: string, stepsOf: () => Step[] | Promise<Step[]>, check: () => Promise<void>) {
+function inAnyOrder(
+  entity: string,
+  stepsOf: () => Step[] | Promise<Step[]>,
+  check: () => Promise<void>,
+) {
   const orders = fc.shuffledSubarray([0, 0, 1, 1, 2, 2], { minLength: 6 });
-  const property = fc.asyncProperty(orders, fc.boolean(), fc.boolean(), async (order, hasKeys, isAtOnce) => {
-    driver = await server.addDriver();
-    const steps = await stepsOf();
-    const replies = [];
-    for (const index of order) {
-      replies.push(driver.sync(entity, ...steps[index], { key: hasKeys ? `key ${index}` : undefined }));
-      if (!isAtOnce) await replies.at(-1);
-    }
-    for (const { status } of await Promise.all(replies)) expect([200, 409, 422]).toContain(status);
-    await check();
-  });
+  const property = fc.asyncProperty(
+    orders,
+    fc.boolean(),
+    fc.boolean(),
+    async (order, hasKeys, isAtOnce) => {
+      driver = await server.addDriver();
+      const steps = await stepsOf();
+      const replies = [];
+      for (const index of order) {
+        replies.push(
+          driver.sync(entity, ...steps[index], { key: hasKeys ? `key ${index}` : undefined }),
+        );
+        if (!isAtOnce) await replies.at(-1);
+      }
+      for (const { status } of await Promise.all(replies))
+        expect([200, 409, 422]).toContain(status);
+      await check();
+    },
+  );
   return fc.assert(property, { seed: 1, numRuns: 25 });
 }
 
@@ -96,7 +117,10 @@ describe("in any order, with repeats", () => {
           ["update", { ...item, version: 3, amountKwd: "3.000" }],
         ];
       },
-      async () => expect(await driver.ok("GET", "/custody")).toMatchObject([{ amountKwd: "3.000", version: 3 }]),
+      async () =>
+        expect(await driver.ok("GET", "/custody")).toMatchObject([
+          { amountKwd: "3.000", version: 3 },
+        ]),
     ));
 
   test("a deleted record stays deleted", () =>
@@ -104,7 +128,11 @@ describe("in any order, with repeats", () => {
       "faultReport",
       () => {
         const report = fault(driver);
-        return [["create", report], ["update", { ...report, severity: "low" }], ["delete", report]];
+        return [
+          ["create", report],
+          ["update", { ...report, severity: "low" }],
+          ["delete", report],
+        ];
       },
       async () => expect(await driver.ok("GET", "/faults")).toEqual([]),
     ));
@@ -115,7 +143,11 @@ describe("in any order, with repeats", () => {
       async () => {
         const mistyped = await shiftStart(driver, { startOdometerKm: 120_000 });
         const corrected = { ...mistyped, startOdometerKm: 12_000 };
-        return [["create", mistyped], ["update", corrected], ["update", await shiftEnd(driver, corrected)]];
+        return [
+          ["create", mistyped],
+          ["update", corrected],
+          ["update", await shiftEnd(driver, corrected)],
+        ];
       },
       async () => {
         expect(await driver.ok("GET", "/shifts")).toMatchObject([
@@ -130,17 +162,25 @@ test("without keys, an edit back to an earlier amount is a new edit", async () =
   const item = expense();
   await store(driver, "custodyItem", item);
   for (const amountKwd of ["2.500", "2.000", "2.500"]) {
-    expect((await store(driver, "custodyItem", { ...item, amountKwd }, "update")).amountKwd).toBe(amountKwd);
+    expect((await store(driver, "custodyItem", { ...item, amountKwd }, "update")).amountKwd).toBe(
+      amountKwd,
+    );
   }
-  expect((await driver.sync("custodyItem", "update", { ...item, amountKwd: "2.5" })).status).toBe(409);
+  expect((await driver.sync("custodyItem", "update", { ...item, amountKwd: "2.5" })).status).toBe(
+    409,
+  );
 });
 
 test("with keys, a late repeat of an edit is answered with the newer record", async () => {
   const item = expense();
-  const edit = (amountKwd: string) => driver.sync("custodyItem", "update", { ...item, amountKwd }, { key: amountKwd });
+  const edit = (amountKwd: string) =>
+    driver.sync("custodyItem", "update", { ...item, amountKwd }, { key: amountKwd });
   await edit("2.500");
   await edit("3.000");
-  expect(await edit("2.500")).toMatchObject({ status: 409, body: { record: { amountKwd: "3.000" } } });
+  expect(await edit("2.500")).toMatchObject({
+    status: 409,
+    body: { record: { amountKwd: "3.000" } },
+  });
 });
 
 test("one key on two records stores both", async () => {
@@ -151,8 +191,10 @@ test("one key on two records stores both", async () => {
 test("other content under a stored id is refused, not called a repeat", async () => {
   const item = expense();
   const record = await store(driver, "custodyItem", item);
-  expect(await driver.sync("custodyItem", "create", { ...item, amountKwd: "9.000" })).toMatchObject({
-    status: 422,
-    body: { code: "changed_elsewhere", record },
-  });
+  expect(await driver.sync("custodyItem", "create", { ...item, amountKwd: "9.000" })).toMatchObject(
+    {
+      status: 422,
+      body: { code: "changed_elsewhere", record },
+    },
+  );
 });

@@ -13,7 +13,8 @@ beforeEach(async () => {
   driver = await server.addDriver();
 });
 
-const start = async (fields = {}, who = driver) => store(who, "shift", await shiftStart(who, fields));
+const start = async (fields = {}, who = driver) =>
+  store(who, "shift", await shiftStart(who, fields));
 const end = async (shift: { id: string }, fields = {}) =>
   store(driver, "shift", await shiftEnd(driver, shift, fields), "update");
 const change = async (shift: { id: string }, fields: object) =>
@@ -27,11 +28,23 @@ describe("the zone check", () => {
     [{ startInZone: true }, "inside", []],
     [{ startInZone: false }, "inside", ["zone_disputed"]],
     [{ startLat: 29.1 }, "outside", ["outside_zone"]],
-    [{ startLat: 29.1, startInZone: true, startZoneOutcome: "inside" }, "outside", ["outside_zone", "zone_disputed"]],
+    [
+      { startLat: 29.1, startInZone: true, startZoneOutcome: "inside" },
+      "outside",
+      ["outside_zone", "zone_disputed"],
+    ],
     [{ ...NO_FIX, startZoneOutcome: "denied" }, "denied", ["no_location"]],
     [NO_FIX, "unavailable", ["no_location"]],
-    [{ ...NO_FIX, startInZone: true, startZoneOutcome: "inside" }, "unavailable", ["no_location", "zone_disputed"]],
-    [{ startInZone: true, startMocked: true, startAccuracyM: 500 }, "inside", ["mocked_location", "poor_accuracy"]],
+    [
+      { ...NO_FIX, startInZone: true, startZoneOutcome: "inside" },
+      "unavailable",
+      ["no_location", "zone_disputed"],
+    ],
+    [
+      { startInZone: true, startMocked: true, startAccuracyM: 500 },
+      "inside",
+      ["mocked_location", "poor_accuracy"],
+    ],
   ])("of %j is %s", async (fields, startZoneOutcome, flags) => {
     await company.setZone(driver);
     const startInZone = startZoneOutcome === "inside";
@@ -69,12 +82,17 @@ describe("the clock", () => {
   });
 
   test("set back during a shift leaves it kept and flagged", async () => {
-    expect(await end(await start(), { endAt: hoursAgo(11) })).toMatchObject({ status: "closed", flags: ["clock_off"] });
+    expect(await end(await start(), { endAt: hoursAgo(11) })).toMatchObject({
+      status: "closed",
+      flags: ["clock_off"],
+    });
   });
 
   test("of any zone reads back as the same instant", async () => {
     await start({ startAt: "2026-10-05T21:00:00+05:30" });
-    expect(await driver.ok("GET", "/shifts")).toMatchObject([{ startAt: "2026-10-05T15:30:00.000Z" }]);
+    expect(await driver.ok("GET", "/shifts")).toMatchObject([
+      { startAt: "2026-10-05T15:30:00.000Z" },
+    ]);
   });
 });
 
@@ -131,15 +149,23 @@ describe("a start reading", () => {
 
   test("that the company corrected stands, and the end report is still kept", async () => {
     const shift = await start({ startOdometerKm: 120_000 });
-    await server.database.update(shifts).set({ startOdometerKm: 12_000, odometerReviewedAt: new Date() });
+    await server.database
+      .update(shifts)
+      .set({ startOdometerKm: 12_000, odometerReviewedAt: new Date() });
     expect((await change(shift, { startOdometerKm: 12_050 })).code).toBe("start_locked");
-    expect(await end(shift, { startOdometerKm: 12_050 })).toMatchObject({ startOdometerKm: 12_000, endOdometerKm: 12_140 });
+    expect(await end(shift, { startOdometerKm: 12_050 })).toMatchObject({
+      startOdometerKm: 12_000,
+      endOdometerKm: 12_140,
+    });
   });
 
   test("corrected on one phone is not undone by the other's end report", async () => {
     const shift = await start({ startOdometerKm: 120_000 });
     await change(shift, { startOdometerKm: 12_000 });
-    expect(await end(shift, { endOdometerKm: 120_140 })).toMatchObject({ status: "closed", startOdometerKm: 12_000 });
+    expect(await end(shift, { endOdometerKm: 120_140 })).toMatchObject({
+      status: "closed",
+      startOdometerKm: 12_000,
+    });
     expect(await vehicleKm()).toBe(12_000);
   });
 });
@@ -155,7 +181,11 @@ describe("an end report", () => {
 
   test("makes the shift read-only", async () => {
     const record = await end(await start());
-    for (const fields of [{ orderCount: 99 }, { endOdometerKm: 12_141 }, { startCashKwd: "1.000" }]) {
+    for (const fields of [
+      { orderCount: 99 },
+      { endOdometerKm: 12_141 },
+      { startCashKwd: "1.000" },
+    ]) {
       expect(await change(record, fields)).toMatchObject({ code: "shift_closed", record });
     }
     expect((await change(record, {})).code).toBe("already_stored");
@@ -166,7 +196,10 @@ describe("an end report", () => {
 describe("shifts from two phones", () => {
   const flags = ["overlapping_shift"];
 
-  test.each([[9, 8], [8, 9]])("started %i and %i hours ago leave the later one active", async (...hours) => {
+  test.each([
+    [9, 8],
+    [8, 9],
+  ])("started %i and %i hours ago leave the later one active", async (...hours) => {
     for (const ago of hours) await start({ startAt: hoursAgo(ago) });
     const [later, earlier] = await driver.ok("GET", "/shifts");
     expect(later).toMatchObject({ status: "active", flags });
@@ -176,8 +209,12 @@ describe("shifts from two phones", () => {
   });
 
   test("that arrive at the same instant are all kept, with one active", async () => {
-    const starts = await Promise.all([1, 2, 3, 4, 5, 6].map((ago) => shiftStart(driver, { startAt: hoursAgo(ago) })));
-    expect(await together(6, (index) => driver.sync("shift", "create", starts[index]))).toEqual({ 200: 6 });
+    const starts = await Promise.all(
+      [1, 2, 3, 4, 5, 6].map((ago) => shiftStart(driver, { startAt: hoursAgo(ago) })),
+    );
+    expect(await together(6, (index) => driver.sync("shift", "create", starts[index]))).toEqual({
+      200: 6,
+    });
     expect(await driver.ok("GET", "/shifts")).toMatchObject(
       starts.map(({ id }, index) => ({ id, flags, status: index === 0 ? "active" : "closed" })),
     );
@@ -186,7 +223,10 @@ describe("shifts from two phones", () => {
   test("are flagged when one starts within another that has ended", async () => {
     await end(await start());
     await start({ startAt: hoursAgo(5), startOdometerKm: 12_140 });
-    expect(await driver.ok("GET", "/shifts")).toMatchObject([{ status: "active", flags }, { flags }]);
+    expect(await driver.ok("GET", "/shifts")).toMatchObject([
+      { status: "active", flags },
+      { flags },
+    ]);
   });
 
   test("are not flagged when one follows the other", async () => {

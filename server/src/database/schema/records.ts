@@ -8,6 +8,7 @@ import { FAULT_SEVERITIES, FAULT_STATUSES } from "@driver-shifts/domain/wire/fau
 import type { InspectionItem } from "@driver-shifts/domain/wire/inspection";
 import { PHOTO_KINDS } from "@driver-shifts/domain/wire/photo";
 import { REQUEST_STATUSES, REQUEST_TYPES } from "@driver-shifts/domain/wire/request";
+import { sql } from "drizzle-orm";
 import { date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 import { vehicles } from "./fleet";
@@ -55,6 +56,9 @@ export const custodyItems = pgTable(
   (table) => [
     index("custody_items_by_driver").on(table.driverId, table.createdAt, table.id),
     index("custody_items_by_company").on(table.companyId, table.createdAt, table.id),
+    index("custody_items_pending")
+      .on(table.companyId, table.createdAt, table.id)
+      .where(sql`${table.status} = 'pending'`),
   ],
 );
 
@@ -91,6 +95,9 @@ export const faultReports = pgTable(
   (table) => [
     index("fault_reports_by_driver").on(table.driverId, table.createdAt, table.id),
     index("fault_reports_by_company").on(table.companyId, table.createdAt, table.id),
+    index("fault_reports_unclosed")
+      .on(table.companyId, table.createdAt, table.id)
+      .where(sql`${table.status} <> 'closed'`),
   ],
 );
 
@@ -111,5 +118,8 @@ export const hrRequests = pgTable(
   (table) => [
     index("hr_requests_by_driver").on(table.driverId, table.createdAt, table.id),
     index("hr_requests_by_company").on(table.companyId, table.createdAt, table.id),
+    index("hr_requests_pending")
+      .on(table.companyId, table.createdAt, table.id)
+      .where(sql`${table.status} = 'pending'`),
   ],
 );

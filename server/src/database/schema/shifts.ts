@@ -66,6 +66,9 @@ export const shifts = pgTable(
       .where(sql`${table.status} = 'active'`),
     index("shifts_by_driver").on(table.driverId, table.startAt, table.id),
     index("shifts_by_company").on(table.companyId, table.startAt, table.id),
+    index("shifts_flagged")
+      .on(table.companyId, table.startAt, table.id)
+      .where(sql`${table.flags} <> '{}'`),
     check("shifts_ended_is_closed", sql`${table.endAt} is null or ${table.status} = 'closed'`),
   ],
 );
