@@ -7,6 +7,10 @@ const KUWAIT_OFFSET_MS = 3 * HOUR_MS;
 
 export type Instant = Date | number | string;
 
+export function toIso(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
 /** A date whose UTC fields read as Kuwait's wall clock at that instant. */
 export function kuwaitWallClock(instant: Instant): Date {
   return new Date(new Date(instant).getTime() + KUWAIT_OFFSET_MS);

@@ -7,6 +7,7 @@ import { readAmount, readOdometer, readOrderCount, readQuantity } from "./typed-
 import { expenseCategory } from "./wire/custody";
 import { faultPayloadSchema } from "./wire/fault";
 import { leaveDatesSchema, permissionTimesSchema, startsInPast } from "./wire/request";
+import type { Shift } from "./wire/shift";
 import { name, requiredText, text } from "./wire/values";
 
 // Each form's schema turns what was typed into the fields of its wire record.
@@ -34,9 +35,7 @@ const amount = typed(readAmount).transform(toKwd);
 const photo = z.string().min(1, problem("photo_required"));
 const optionalPhoto = z.string().transform((photoId) => photoId || null);
 
-export function startForm(
-  floorKm: number,
-): z.ZodObject<{
+export function startForm(floorKm: number): z.ZodObject<{
   startOdometerKm: Typed<number>;
   startCashKwd: Typed<string>;
   startPhotoId: Typed<string>;
@@ -48,9 +47,7 @@ export function startForm(
   });
 }
 
-export function endForm(
-  startKm: number,
-): z.ZodObject<{
+export function endForm(startKm: number): z.ZodObject<{
   orderCount: Typed<number>;
   endCashKwd: Typed<string>;
   endOdometerKm: Typed<number>;
@@ -62,6 +59,26 @@ export function endForm(
     endOdometerKm: odometerFrom(startKm, "odometer_below_start"),
     slipPhotoId: photo,
   });
+}
+
+export type StartTyped = z.input<ReturnType<typeof startForm>>;
+export type EndTyped = z.input<ReturnType<typeof endForm>>;
+
+type Corrected = z.output<ReturnType<typeof startForm>> &
+  Partial<z.output<ReturnType<typeof endForm>>>;
+
+/** The start's fields, and the end's as well once the shift has them. */
+export function correctionForm({
+  startFloorKm,
+  endAt,
+}: Pick<Shift, "startFloorKm" | "endAt">): z.ZodType<Corrected, StartTyped & Partial<EndTyped>> {
+  if (endAt === null) return startForm(startFloorKm);
+  return startForm(startFloorKm)
+    .extend(endForm(0).shape)
+    .refine(({ startOdometerKm, endOdometerKm }) => endOdometerKm >= startOdometerKm, {
+      path: ["endOdometerKm"],
+      error: problem("odometer_below_start"),
+    });
 }
 
 export const expenseForm = z.object({

@@ -44,6 +44,8 @@ export interface LocaleFormat {
   /** "5.250" without a sign, for where a label names the unit. */
   amount: (kwd: string) => string;
   time: (instant: Instant) => string;
+  /** From HH:MM. */
+  timeOfDay: (time: string) => string;
   date: (instant: Instant) => string;
   shortDate: (instant: Instant) => string;
   weekdayDate: (instant: Instant) => string;
@@ -59,6 +61,8 @@ function numberStyle(locale: string, options: Intl.NumberFormatOptions): (value:
 
 function createFormat(locale: string): LocaleFormat {
   const number = numberStyle(locale, {});
+  const localDigits = (text: string): string =>
+    text.replace(/\d/g, (digit) => number(Number(digit)));
   const dinarStyle = (options: Intl.NumberFormatOptions): LocaleFormat["money"] => {
     const format = numberStyle(locale, {
       ...options,
@@ -69,21 +73,22 @@ function createFormat(locale: string): LocaleFormat {
   };
   const dateStyle = (options: Intl.DateTimeFormatOptions): LocaleFormat["date"] => {
     let formatter: Intl.DateTimeFormat | undefined;
+    // Hermes on iOS ignores the locale's digits.
     return (instant) =>
-      (formatter ??= new Intl.DateTimeFormat(locale, {
-        ...options,
-        calendar: "gregory",
-        timeZone: "UTC",
-      }))
-        .format(kuwaitWallClock(instant))
-        // Hermes on iOS ignores the locale's digits.
-        .replace(/\d/g, (digit) => number(Number(digit)));
+      localDigits(
+        (formatter ??= new Intl.DateTimeFormat(locale, {
+          ...options,
+          calendar: "gregory",
+          timeZone: "UTC",
+        })).format(kuwaitWallClock(instant)),
+      );
   };
   return {
     number,
     money: dinarStyle({ style: "currency", currency: "KWD" }),
     amount: dinarStyle({}),
     time: dateStyle({ hour: "2-digit", minute: "2-digit", hourCycle: "h23" }),
+    timeOfDay: localDigits,
     date: dateStyle({ day: "numeric", month: "long", year: "numeric" }),
     shortDate: dateStyle({ weekday: "short", day: "numeric", month: "short" }),
     weekdayDate: dateStyle({ weekday: "long", day: "numeric", month: "long" }),

@@ -28,6 +28,7 @@ export const ERROR_CODES = [
   "invalid_input",
   "invitation_invalid",
   "invitation_expired",
+  "invitation_used",
   "phone_invalid",
   "otp_invalid",
   "otp_expired",
