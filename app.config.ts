@@ -1,0 +1,86 @@
+import "tsx/cjs";
+import { LANGUAGES } from "@driver-shifts/domain/wire/driver";
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+import { TRANSLATIONS } from "./src/i18n/translations";
+import { PALETTES } from "./src/theme/palettes";
+
+const APP_ID = "app.drivershifts.driver";
+const english = TRANSLATIONS.en().system;
+
+/** Libraries' own manifests ask for these, and the app needs none of them. */
+const BLOCKED_PERMISSIONS = [
+  "ACCESS_BACKGROUND_LOCATION",
+  "ACTIVITY_RECOGNITION",
+  "FOREGROUND_SERVICE",
+  "FOREGROUND_SERVICE_LOCATION",
+  "READ_EXTERNAL_STORAGE",
+  "RECORD_AUDIO",
+  "SYSTEM_ALERT_WINDOW",
+  "WRITE_EXTERNAL_STORAGE",
+];
+
+const config: ExpoConfig = {
+  name: english.appName,
+  slug: "driver-shifts",
+  scheme: "driver-shifts",
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => {
+      const { appName, cameraPrompt, locationPrompt } = TRANSLATIONS[language]().system;
+      const ios = {
+        CFBundleDisplayName: appName,
+        NSCameraUsageDescription: cameraPrompt,
+        NSLocationWhenInUseUsageDescription: locationPrompt,
+      };
+      return [language, { ios, android: { app_name: appName } }];
+    }),
+  ),
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    // A restored backup would bring another phone's outbox, without its keychain.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: PALETTES.dark.canvas },
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    ["expo-router", { asyncRoutes: false, sitemap: false }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: english.locationPrompt,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: english.cameraPrompt,
+        photosPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-secure-store", { faceIDPermission: false }],
+    // The app sets its own direction from the chosen language, which needs no restart.
+    ["expo-localization", { supportsRTL: false, supportedLocales: [...LANGUAGES] }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/mark.png",
+        imageWidth: 200,
+        backgroundColor: PALETTES.light.canvas,
+        dark: { backgroundColor: PALETTES.dark.canvas },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,2 @@
+import "./src/i18n/intl-polyfills";
+import "expo-router/entry";

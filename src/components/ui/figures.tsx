@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { Ink } from "@/theme/tones";
+import { Card, Wrap } from "./card";
+import { Text } from "./text";
+
+interface Labelled {
+  label: string;
+  value: string;
+}
+
+/** The one large number on a screen. */
+export function BigFigure({ label, value, unit }: Labelled & { unit: string }): ReactElement {
+  return (
+    <View>
+      <Text variant="label" ink="muted">
+        {label}
+      </Text>
+      <Text variant="figure">
+        {value}{" "}
+        <Text variant="subheading" ink="muted">
+          {unit}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
+export function Tiles({ tiles }: { tiles: Labelled[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {tiles.map(({ label, value }) => (
+        <Card key={label} className="min-w-[28%] max-w-full grow items-center gap-0 px-2 py-3">
+          <Text variant="subheading" centred>
+            {value}
+          </Text>
+          <Text variant="small" ink="muted" centred>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+export function Fact({ label, value, ink }: Labelled & { ink?: Ink }): ReactElement {
+  return (
+    <Wrap className="justify-between gap-y-0">
+      <Text ink="muted">{label}</Text>
+      <Text variant="strong" ink={ink}>
+        {value}
+      </Text>
+    </Wrap>
+  );
+}
