@@ -23,10 +23,10 @@ export class DriverFiles {
   }
 
   photoUri(photoId: string): Promise<string> {
-    return this.localCopy(photoId, PHOTO_ENDING, IMAGE_START, () => undefined);
+    return this.localCopy(photoId, PHOTO_ENDING, IMAGE_START);
   }
 
-  pdfUri(pdfKey: string, onProgress: Download["onProgress"]): Promise<string> {
+  pdfUri(pdfKey: string, onProgress?: Download["onProgress"]): Promise<string> {
     return this.localCopy(pdfKey, ".pdf", PDF_START, onProgress);
   }
 
@@ -47,7 +47,7 @@ export class DriverFiles {
     key: string,
     ending: string,
     start: RegExp,
-    onProgress: Download["onProgress"],
+    onProgress: Download["onProgress"] = () => undefined,
   ): Promise<string> {
     const safeKey = encodeURIComponent(key);
     const name = safeKey + ending;

@@ -12,11 +12,17 @@ export interface SessionState {
   workspace: Workspace | null;
   /** The phone number of a driver whose session the server ended, ready for signing in again. */
   endedFor: string | null;
+  /** Somebody has signed in on this phone before, so their invitation is spent. */
+  wasUsed: boolean;
 }
 
 /** Who is signed in. Ending a session removes its tokens and nothing else, so the queue resumes at the next sign-in. */
 export class Session {
-  readonly state = createStore<SessionState>(() => ({ workspace: null, endedFor: null }));
+  readonly state = createStore<SessionState>(() => ({
+    workspace: null,
+    endedFor: null,
+    wasUsed: false,
+  }));
 
   constructor(private readonly ports: Ports) {}
 
@@ -27,7 +33,10 @@ export class Session {
   /** Needs no network. */
   async restore(): Promise<void> {
     const signIn = decode((await this.ports.vault.read()) ?? "", signInSchema);
-    if (!signIn) return;
+    if (!signIn) {
+      const keys = await this.ports.store.getAllKeys();
+      return this.state.setState({ wasUsed: keys.some((key) => key.endsWith(INSTALLED_KEY)) });
+    }
     const shelf = await this.shelfOf(signIn);
     // The iOS keychain outlives an uninstall, and the phone may have changed hands since.
     if (shelf.keys(INSTALLED_KEY).length > 0) this.open(signIn, shelf);
@@ -73,7 +82,7 @@ export class Session {
     });
     const workspace = new Workspace(api, shelf, driver, this.ports);
     this.workspace?.close();
-    this.state.setState({ workspace, endedFor: null });
+    this.state.setState({ workspace, endedFor: null, wasUsed: true });
     return workspace;
   }
 

@@ -7,10 +7,10 @@ import { ServerCourier } from "./outbox/server-courier";
 import { SyncEngine } from "./outbox/sync-engine";
 import type { Ports } from "./ports";
 import { overlayDriver } from "./reads/overlay";
-import { Reads } from "./reads/reads";
+import { READ_PREFIX, Reads } from "./reads/reads";
 import { receive } from "./reads/receive";
 import { RESOURCE_NAMES, type ResourceName } from "./reads/resources";
-import { DRAFT_PREFIX, Drafts } from "./storage/drafts";
+import { DRAFT_PREFIX, Drafts, type Draft } from "./storage/drafts";
 import type { Shelf } from "./storage/shelf";
 
 const SHIFTS_WITH_PHOTOS_KEPT = 10;
@@ -26,7 +26,7 @@ export class Workspace {
 
   constructor(
     readonly api: Api,
-    private readonly shelf: Shelf,
+    readonly shelf: Shelf,
     private readonly signedInAs: Driver,
     ports: Ports,
   ) {
@@ -78,6 +78,15 @@ export class Workspace {
     if (!names.includes("offers")) return;
     if (this.driver.offersConsent) await this.reads.refresh(["offers"], options);
     await this.eraseOffersWithoutConsent();
+  }
+
+  /** A draft whose record was saved just before a crash is spent: reusing its id would lose the next record. */
+  unspentDraft(form: string, basis: string): Draft | undefined {
+    const draft = this.drafts.get(form);
+    if (draft?.basis !== basis) return undefined;
+    return this.shelf.rawText([OUTBOX_PREFIX, READ_PREFIX]).includes(draft.recordId)
+      ? undefined
+      : draft;
   }
 
   /** Unsent photos are always kept; uploaded ones only for the latest shifts. */

@@ -18,8 +18,7 @@ export interface Records {
   jobOffer: JobOffer;
 }
 
-export const ACCOUNT_ENTITIES = ["preferences", "consent", "deletion"] as const;
-export type AccountEntity = (typeof ACCOUNT_ENTITIES)[number];
+export type AccountEntity = "preferences" | "consent" | "deletion";
 
 /** A driver's shifts go in order, and an answer to an offer goes before a later withdrawal of consent. */
 const SHARED_LANES: Partial<Record<SyncEntity, string>> = { shift: "shift", jobOffer: "consent" };
@@ -60,6 +59,25 @@ export function recordChange<Entity extends SyncEntity>(
     photos: (op !== "delete" && photosOf?.(record)) || [],
     remoteKeys: Object.fromEntries(uploaded.map(({ photoId }) => [photoId, photoId])),
   };
+}
+
+type Editable = "custodyItem" | "faultReport" | "request";
+
+/** An edit's version follows the newest that the phone knows, so it also overrides a change made on another phone. */
+export function editChange<Entity extends Editable>(
+  entity: Entity,
+  { record, onServer }: { record: Records[Entity]; onServer: Records[Entity] | undefined },
+  fields: Partial<Records[Entity]>,
+): Change {
+  const version = Math.max(record.version, onServer?.version ?? 0) + 1;
+  return recordChange(entity, "update", { ...record, ...fields, version }, onServer);
+}
+
+/** The fields that every record awaiting the company's decision begins with. */
+export function freshRecord(
+  id: string,
+): Pick<Records[Editable], "id" | "createdAt" | "version" | "companyNote"> {
+  return { id, createdAt: new Date().toISOString(), version: 1, companyNote: "" };
 }
 
 export function accountChange(

@@ -8,7 +8,7 @@ import type { Ports } from "../ports";
 import type { Shelf } from "../storage/shelf";
 import { RESOURCES, type ListName, type ResourceName, type Resources } from "./resources";
 
-const READ_PREFIX = "read/";
+export const READ_PREFIX = "read/";
 const LAST_SYNC_KEY = "last-sync";
 const FRESH_FOR_MS = MINUTE_MS;
 
@@ -72,6 +72,12 @@ export class Reads {
     const staleTime = evenIfFresh ? 0 : FRESH_FOR_MS;
     await Promise.all(
       names.map((name) => this.client.prefetchQuery({ ...this.options(name), staleTime })),
+    );
+    if (!evenIfFresh) return;
+    const cache = this.client.getQueryCache();
+    const olderPages = names.flatMap((name) => cache.findAll({ queryKey: [name, "older"] }));
+    await Promise.allSettled(
+      olderPages.filter(({ state }) => state.data).map((query) => query.fetch()),
     );
   }
 

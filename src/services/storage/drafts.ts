@@ -28,6 +28,8 @@ export class Drafts {
       this.drafts.set(key.slice(DRAFT_PREFIX.length), shelf.read(key, draftSchema));
     }
     this.interruptedCapture = shelf.read(CAPTURE_KEY, captureSchema);
+    // The system offers the photo once, so a later launch must not return to that form.
+    if (this.interruptedCapture) void this.forget(CAPTURE_KEY);
   }
 
   get(form: string): Draft | undefined {

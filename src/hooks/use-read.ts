@@ -1,0 +1,39 @@
+import { useQuery } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import type { ResourceName, Resources } from "@/services/reads/resources";
+import { useWorkspace } from "./use-workspace";
+
+export interface Read<Value> {
+  /** Undefined until it has been read once on this phone. */
+  value: Value | undefined;
+  /** Why there is no value, once a read has failed. */
+  problem?: string;
+}
+
+/** The cached answer. The workspace decides when to ask the server again. */
+export function useRead<Name extends ResourceName>(name: Name): Read<Resources[Name]> {
+  const query = useQuery({ ...useWorkspace().reads.options(name), enabled: false });
+  const value = query.data as Resources[Name] | undefined;
+  return { value, problem: value === undefined ? query.error?.message : undefined };
+}
+
+export interface Refresh {
+  isRefreshing: boolean;
+  refresh: () => void;
+}
+
+/** Renews a screen's reads whenever it comes into view, and on request. `names` must be a constant. */
+export function useRefresh(names: readonly ResourceName[]): Refresh {
+  const workspace = useWorkspace();
+  const [isRefreshing, setRefreshing] = useState(false);
+  useFocusEffect(useCallback(() => void workspace.refresh(names), [workspace, names]));
+  return {
+    isRefreshing,
+    refresh: () => {
+      setRefreshing(true);
+      void workspace.engine.run();
+      void workspace.refresh(names).finally(() => setRefreshing(false));
+    },
+  };
+}

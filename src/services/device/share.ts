@@ -1,0 +1,16 @@
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+
+const A4_POINTS = { width: 595, height: 842 };
+
+/** Shares a copy, because the receiver sees the file's name. */
+export async function sharePdf(uri: string, fileName: string): Promise<void> {
+  const copy = new File(Paths.cache, fileName);
+  await new File(uri).copy(copy, { overwrite: true });
+  await shareAsync(copy.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+}
+
+/** Gives the uri of a PDF of the page. Null where the platform cannot print to a file. */
+export const printToPdf: ((html: string) => Promise<string>) | null = async (html) =>
+  (await printToFileAsync({ html, ...A4_POINTS })).uri;

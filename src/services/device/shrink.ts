@@ -1,0 +1,47 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { dispose, sizeOf } from "./temporary-files";
+
+const MAX_UPLOAD_BYTES = 200_000;
+
+/** Quality gives way before size does, since small print needs the pixels. */
+const STEPS = [
+  { longEdge: 1600, compress: 0.6 },
+  { longEdge: 1600, compress: 0.35 },
+  { longEdge: 1280, compress: 0.35 },
+  { longEdge: 1024, compress: 0.3 },
+  { longEdge: 720, compress: 0.3 },
+];
+
+interface Original {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+async function encode(
+  { uri, width, height }: Original,
+  { longEdge, compress }: (typeof STEPS)[number],
+): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > longEdge)
+    context.resize(width > height ? { width: longEdge } : { height: longEdge });
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
+  // A cheap phone cannot wait for the garbage collector to free a 12-megapixel bitmap.
+  image.release();
+  context.release();
+  return saved.uri;
+}
+
+/** Encodes the photo again, which also drops the camera's GPS tags, and removes the original. */
+export async function shrink(original: Original): Promise<string> {
+  for (const step of STEPS) {
+    const uri = await encode(original, step);
+    if (step === STEPS.at(-1) || (await sizeOf(uri)) <= MAX_UPLOAD_BYTES) {
+      dispose(original.uri);
+      return uri;
+    }
+    dispose(uri);
+  }
+  throw new Error("There is no step to shrink a photo by.");
+}
