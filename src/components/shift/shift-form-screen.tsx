@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { FormProvider, type FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { DemoPosition } from "@/components/demo/demo-notices";
+import { RestoredNotice, SaveBar } from "@/components/form/save-bar";
+import { MapPin, type LucideIcon } from "@/components/ui/icons";
+import { Remark } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import type { DraftForm } from "@/hooks/use-draft-form";
+
+interface ShiftFormScreenProps<Typed extends FieldValues, Understood> extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  action: string;
+  icon: LucideIcon;
+  form: DraftForm<Typed, Understood>;
+  isLocating: boolean;
+}
+
+/** The frame that Start and End share: one screen, and one button that also takes the location. */
+export function ShiftFormScreen<Typed extends FieldValues, Understood>({
+  action,
+  icon,
+  form,
+  isLocating,
+  children,
+  ...heading
+}: ShiftFormScreenProps<Typed, Understood>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      {...heading}
+      footer={<SaveBar form={form} icon={icon} label={isLocating ? t("shift.locating") : action} />}
+    >
+      <RestoredNotice form={form} />
+      <FormProvider {...form.fields}>{children}</FormProvider>
+      <Remark icon={MapPin} text={t("shift.locationNote")} />
+      <DemoPosition />
+    </Screen>
+  );
+}
