@@ -1,0 +1,1 @@
+export { CustodyScreen as default } from "@/components/custody/custody-screen";

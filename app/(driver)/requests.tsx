@@ -1,0 +1,1 @@
+export { RequestsScreen as default } from "@/components/requests/requests-screen";
