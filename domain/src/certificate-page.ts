@@ -1,5 +1,6 @@
 import { CERTIFICATE_WORDING, certificateFacts } from "./certificate-wording";
 import { directionOf } from "./locale-format";
+import { escapeMarkup } from "./markup";
 import type { Certificate } from "./wire/career";
 import type { Language } from "./wire/driver";
 
@@ -24,13 +25,9 @@ footer strong { font-size: 16pt; letter-spacing: 1.5pt }
 a { color: #137a3a }
 [dir="ltr"] { font-family: system-ui, sans-serif }`;
 
-function escaped(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
 /** Somebody's own words keep their own direction, and stay text. */
 function isolatedText(text: string): string {
-  return `<bdi>${escaped(text)}</bdi>`;
+  return `<bdi>${escapeMarkup(text)}</bdi>`;
 }
 
 /** A printable A4 page that needs no network. `qrSvg` is trusted markup. */
@@ -62,9 +59,9 @@ export function certificatePage(
 ${qrSvg}
 <div>
 <p>${words.code}</p>
-<strong><bdi dir="ltr">${escaped(certificate.verificationCode)}</bdi></strong>
+<strong><bdi dir="ltr">${escapeMarkup(certificate.verificationCode)}</bdi></strong>
 <p>${words.howToVerify}</p>
-<a dir="ltr">${escaped(certificate.verificationUrl)}</a>
+<a dir="ltr">${escapeMarkup(certificate.verificationUrl)}</a>
 </div>
 </footer>
 </body>
