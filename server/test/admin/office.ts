@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { fileURLToPath } from "node:url";
 import { Client } from "../support/client";
 import { testServer, type TestServer } from "../support/test-server";
 
@@ -42,3 +43,15 @@ export async function openOffice(server: TestServer, name = `Company ${randomUUI
   const { id, key } = await server.client(OPERATOR_KEY).ok("POST", "/admin/companies", { name });
   return new Office(server, id, key);
 }
+
+export function certificateFor({ id }: { id: string }) {
+  return { driverId: id, role: "Van driver", fromDate: "2024-02-01", toDate: "2025-01-31" };
+}
+
+export const OFFER = {
+  role: "Van driver",
+  salaryKwd: "280.000",
+  expiresAt: "2099-01-01T00:00:00Z",
+};
+
+export const SAMPLES = fileURLToPath(new URL("../../../docs/samples/", import.meta.url));

@@ -1,3 +1,4 @@
+import { problem } from "@driver-shifts/domain/problems";
 import {
   CASH_DIRECTIONS,
   CUSTODY_KINDS,
@@ -22,13 +23,18 @@ import {
 import { z } from "zod";
 
 /** Whose records, and of which of Kuwait's days. */
-export const scopeSchema = z.strictObject({
-  driverId: id.optional(),
-  day: day.optional(),
-  month: month.optional(),
-  from: day.optional().describe("The first day."),
-  to: day.optional().describe("The last day, included."),
-});
+export const scopeSchema = z
+  .strictObject({
+    driverId: id.optional(),
+    day: day.optional(),
+    month: month.regex(/^20/).optional(),
+    from: day.optional().describe("The first day."),
+    to: day.optional().describe("The last day, included."),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ["to"],
+    error: problem("dates_reversed"),
+  });
 export type Scope = z.output<typeof scopeSchema>;
 
 export const recordQuerySchema = scopeSchema.extend(pageQuerySchema.shape);

@@ -11,7 +11,7 @@ import { EXIT, Failure } from "./failure";
 import type { Input } from "./inputs";
 import { printJson, printTable, tell } from "./output";
 
-const GROUPS = { ...STAFF_AND_FLEET, ...RECORDS, ...CAREER, ...FILES, ...ACCESS };
+export const GROUPS = { ...STAFF_AND_FLEET, ...RECORDS, ...CAREER, ...FILES, ...ACCESS };
 
 const SETTINGS = `
 Environment:

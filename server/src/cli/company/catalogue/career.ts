@@ -96,7 +96,7 @@ export const CAREER: Groups = {
       }),
       send: once({
         summary: "Send an offer to every driver elsewhere who has consented to offers.",
-        example: '"Van driver" 280 2030-01-31 --message "Housing included"',
+        example: '"Van driver" 280 2040-01-31 --message "Housing included"',
         route: "POST /offers",
         inputs: {
           role: ROLE,

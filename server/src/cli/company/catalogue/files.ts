@@ -52,7 +52,7 @@ export const FILES: Groups = {
       drivers: importOf(
         "drivers",
         "Columns: Full name, Phone, and any of Language, Residency expiry, Licence expiry, Vehicle. New drivers' codes are shown this once.",
-        "drivers.csv --dry-run",
+        "drivers.csv --sms",
         {
           ...DATED,
           sms: text("--sms", "also text each new code to its driver"),
