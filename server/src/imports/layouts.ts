@@ -38,6 +38,7 @@ function required<Value>(titles: keyof typeof TITLES, read: Column<Value>["read"
 export interface Register {
   /** The present employment or, failing that, the last. */
   driversByPhone: Map<string | null, { id: string; endedAt: Date | null }>;
+  replacedPhones: Set<string>;
   vehiclesByPlate: Map<string, { id: string }>;
 }
 
@@ -68,10 +69,17 @@ export const VEHICLE_LAYOUT: TableLayout<VehicleLine> = {
   },
 };
 
+function readPhoneInUse(text: string, { replacedPhones }: Register): string {
+  const phone = readPhoneCell(text);
+  return replacedPhones.has(phone)
+    ? refuseValue(text, "has been replaced. Give the driver's new number.")
+    : phone;
+}
+
 export function driverLayout(register: Register): TableLayout<DriverLine> {
   // Or last month's file would hire again everybody who has left since.
   const readPresentPhone = (text: string): string => {
-    const phone = readPhoneCell(text);
+    const phone = readPhoneInUse(text, register);
     return register.driversByPhone.get(phone)?.endedAt
       ? refuseValue(text, "is a driver who has left. Remove the row, or invite them again first.")
       : phone;
@@ -94,7 +102,7 @@ export function driverLayout(register: Register): TableLayout<DriverLine> {
 
 function monthlyLayout(register: Register, onlyMonth?: string): TableLayout<MonthlyLine> {
   const readDriverId = (text: string): string =>
-    register.driversByPhone.get(readPhoneCell(text))?.id ??
+    register.driversByPhone.get(readPhoneInUse(text, register))?.id ??
     refuseValue(text, "is the number of none of the company's drivers.");
   const month = required("month", (text, order) => {
     const found = readMonth(text, order);

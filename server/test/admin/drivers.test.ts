@@ -104,6 +104,13 @@ describe("changing a phone number", () => {
   });
 });
 
+test("a driver whose phone is lost can be signed out at once", async () => {
+  const office = await openOffice(server);
+  const driver = await office.addDriver();
+  expect((await office.ok("POST", `/drivers/${driver.id}/sign-out`)).status).toBe("active");
+  expect((await driver.get("/driver")).status).toBe(401);
+});
+
 test("dates and the vehicle can be set and cleared, one at a time", async () => {
   const office = await openOffice(server);
   const driver = await office.addDriver({ residencyExpiry: "2028-01-01" });

@@ -114,6 +114,14 @@ test("an old file neither hires a leaver again nor winds an odometer back, but p
   expect((await importSample("payslips")).created).toBe(3);
 });
 
+test("an old file does not invite a number that its driver has lost", async () => {
+  const [ahmad] = await staffed();
+  await office.ok("PATCH", `/drivers/${ahmad.id}`, { phone: "50009999" });
+  expect((await importSample("drivers")).message).toContain("has been replaced");
+  await office.ok("PATCH", `/drivers/${ahmad.id}`, { phone: ahmad.phone });
+  expect((await importSample("drivers")).unchanged).toBe(3);
+});
+
 test("an imported zone counts for the very next shift, and leaves other zones in place", async () => {
   const driver = await office.addDriver();
   const zoneOfNextShift = async () =>

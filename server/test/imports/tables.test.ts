@@ -10,6 +10,7 @@ const REGISTER: Register = {
     ["+96550001234", { id: "ahmad", endedAt: null }],
     ["+96560001235", { id: "ravi", endedAt: null }],
   ]),
+  replacedPhones: new Set(),
   vehiclesByPlate: new Map(),
 };
 const HEADER = "Phone,Month,Net pay\n";

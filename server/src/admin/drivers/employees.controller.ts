@@ -61,6 +61,12 @@ export class EmployeesController {
     return this.sms.send(admin, id, code);
   }
 
+  @Post("drivers/:id/sign-out")
+  @Answers(wire.employeeSchema, "Sign a driver out on every phone")
+  signOut(@CurrentAdmin() admin: Admin, @IdParam() id: string): Promise<wire.Employee> {
+    return this.employees.signOut(admin, id);
+  }
+
   @Post("drivers/:id/end")
   @Answers(wire.employeeSchema, "End an employment")
   end(@CurrentAdmin() admin: Admin, @IdParam() id: string): Promise<wire.Employee> {

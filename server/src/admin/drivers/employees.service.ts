@@ -5,6 +5,7 @@ import { requirePhone } from "../../accounts/phone";
 import { SessionsService } from "../../accounts/sessions.service";
 import { Database, onlyRow } from "../../database/database";
 import { pageClauses } from "../../database/paging";
+import { replacedPhones } from "../../database/schema/admin";
 import { assignments } from "../../database/schema/fleet";
 import { drivers } from "../../database/schema/people";
 import type { Admin } from "../access/admin.guard";
@@ -16,12 +17,12 @@ import { matching } from "../owned";
 import type * as wire from "../wire/drivers";
 import { HAS_STATUS, newDriver, readEmployees, requireDriver, type DriverRow } from "./employees";
 
-async function requireEmployed(change: Change, id: string): Promise<DriverRow> {
+async function requireEmployed(change: Change, id: string): Promise<DriverRow & { phone: string }> {
   const driver = await requireDriver(change, id);
   if (driver.endedAt || !driver.phone) {
     throw conflict("employment_ended", "This employment has ended. Invite the driver anew.");
   }
-  return driver;
+  return { ...driver, phone: driver.phone };
 }
 
 async function requireUnusedPhone({ database, companyId }: Change, phone: string): Promise<void> {
@@ -96,7 +97,8 @@ export class EmployeesService {
     const phone = given.phone && requirePhone(given.phone);
     return this.changes.make(admin, async (change) => {
       const columns = { ...columnsOf(given), phone };
-      const fields = changedFields(await requireEmployed(change, id), columns);
+      const stored = await requireEmployed(change, id);
+      const fields = changedFields<DriverRow>(stored, columns);
       const isNewPhone = phone !== undefined && fields.includes("phone");
       if (isNewPhone) {
         await requireUnusedPhone(change, phone);
@@ -108,7 +110,20 @@ export class EmployeesService {
         change.audit("driver.change", id, { fields });
       }
       if (given.vehicleId !== undefined) await assign(change, id, given.vehicleId);
-      return isNewPhone ? this.withNewCode(change, id) : readEmployee(change, id);
+      if (!isNewPhone) return readEmployee(change, id);
+      const invited = await this.withNewCode(change, id);
+      const replaced = { driverId: id, phone: stored.phone };
+      await change.database.insert(replacedPhones).values(replaced).onConflictDoNothing();
+      return invited;
+    });
+  }
+
+  signOut(admin: Admin, id: string): Promise<wire.Employee> {
+    return this.changes.make(admin, async (change) => {
+      await requireDriver(change, id);
+      await this.sessions.endAll(id, change.database);
+      change.audit("driver.sign_out", id);
+      return readEmployee(change, id);
     });
   }
 

@@ -9,9 +9,9 @@ export const BYTE_ORDER_MARK = "\ufeff";
 /** A cell's start, and wherever an Excel that expects another separator would start one. */
 const FORMULA_START = /(^|[,;\t\r\n])(?="*[=+\-@＝＋－＠])/g;
 
-/** Somebody's own words, which no spreadsheet will run. */
+/** Somebody's own words, which no spreadsheet or terminal will run. */
 export function textCell(text: string | null | undefined): Cell {
-  return text?.replace(FORMULA_START, "$1'");
+  return text?.replace(/[^\P{Cc}\t\n]/gu, "").replace(FORMULA_START, "$1'");
 }
 
 /** Excel takes +96550001234 for a sum and shows 9.66E+10. Written 00965 5000 1234, it stays text. */

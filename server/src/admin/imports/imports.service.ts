@@ -1,8 +1,6 @@
 import { Injectable } from "@nestjs/common";
-import { eq } from "drizzle-orm";
 import { InvitationsService } from "../../accounts/invitations.service";
 import { Database } from "../../database/database";
-import { drivers } from "../../database/schema/people";
 import * as layouts from "../../imports/layouts";
 import type { TableLayout } from "../../imports/tables/rows";
 import { readTable } from "../../imports/tables/table";
@@ -11,9 +9,9 @@ import { readGeoJson } from "../../imports/zones/geojson";
 import type { Admin } from "../access/admin.guard";
 import { Changes, type Change } from "../audit/changes";
 import { setPayslips, setRatings } from "../career/monthly";
-import { vehiclesByPlate } from "../fleet/vehicles.service";
 import { setZones } from "../fleet/zone-changes";
 import type * as wire from "../wire/imports";
+import { readRegister } from "./register";
 import { storeDrivers } from "./store-drivers";
 import { storeVehicles } from "./store-vehicles";
 
@@ -41,7 +39,7 @@ export class ImportsService {
     file: Buffer,
     query: wire.DriverTableQuery,
   ): Promise<wire.ImportReport> {
-    const layout = layouts.driverLayout(await this.register(admin));
+    const layout = layouts.driverLayout(await readRegister(this.database, admin.companyId));
     return this.fromTable(admin, file, query, layout, (change, lines) =>
       storeDrivers(change, lines, this.invitations, query.newCodes),
     );
@@ -52,7 +50,10 @@ export class ImportsService {
     file: Buffer,
     query: wire.MonthlyTableQuery,
   ): Promise<wire.ImportReport> {
-    const layout = layouts.payslipLayout(await this.register(admin), query.month);
+    const layout = layouts.payslipLayout(
+      await readRegister(this.database, admin.companyId),
+      query.month,
+    );
     return this.fromTable(admin, file, query, layout, setPayslips);
   }
 
@@ -61,26 +62,16 @@ export class ImportsService {
     file: Buffer,
     query: wire.MonthlyTableQuery,
   ): Promise<wire.ImportReport> {
-    const layout = layouts.ratingLayout(await this.register(admin), query.month);
+    const layout = layouts.ratingLayout(
+      await readRegister(this.database, admin.companyId),
+      query.month,
+    );
     return this.fromTable(admin, file, query, layout, setRatings);
   }
 
   zones(admin: Admin, file: Buffer, query: wire.ImportQuery): Promise<wire.ImportReport> {
     const zones = readGeoJson(file);
     return this.store(admin, query, [], (change) => setZones(change, zones));
-  }
-
-  private async register({ companyId }: Admin): Promise<layouts.Register> {
-    const employments = await this.database
-      .select({ id: drivers.id, phone: drivers.phone, endedAt: drivers.endedAt })
-      .from(drivers)
-      .where(eq(drivers.companyId, companyId))
-      // Null sorts last, so the present employment is the one that stays in the map.
-      .orderBy(drivers.endedAt);
-    return {
-      driversByPhone: new Map(employments.map((driver) => [driver.phone, driver])),
-      vehiclesByPlate: await vehiclesByPlate({ database: this.database, companyId }),
-    };
   }
 
   /** The file is read before the transaction opens, which would otherwise hold the database up. */

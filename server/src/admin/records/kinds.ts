@@ -117,6 +117,7 @@ export const INSPECTIONS = kind(
   (row): wire.CompanyInspection => {
     const { driverId, driverName, plate } = row;
     const failed = row.items.filter(({ ok }) => !ok).map(({ code }) => code);
-    return { ...toInspection(row), driverId, driverName, plate, failed };
+    const photoIds = row.items.flatMap(({ photoId }) => photoId ?? []);
+    return { ...toInspection(row), driverId, driverName, plate, failed, photoIds };
   },
 );

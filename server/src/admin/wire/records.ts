@@ -85,6 +85,7 @@ export type CompanyFault = z.output<typeof companyFaultSchema>;
 
 export const companyInspectionSchema = inspectionSchema.extend({
   ...onVehicle,
+  photoIds: z.array(id),
   failed: z.array(z.string()).describe("The codes of the items that failed."),
 });
 export type CompanyInspection = z.output<typeof companyInspectionSchema>;

@@ -1,6 +1,6 @@
-import { index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { generatedId, instant } from "./columns";
-import { companies } from "./people";
+import { companies, invitations } from "./people";
 import { shifts } from "./shifts";
 
 const ofCompany = {
@@ -50,3 +50,15 @@ export const reportedReadings = pgTable("reported_readings", {
   reportedStartKm: integer(),
   reportedEndKm: integer(),
 });
+
+/** Keeps an old file from inviting a lost SIM. Erasure removes these rows with the driver's invitation. */
+export const replacedPhones = pgTable(
+  "replaced_phones",
+  {
+    driverId: uuid()
+      .notNull()
+      .references(() => invitations.driverId, { onDelete: "cascade" }),
+    phone: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.driverId, table.phone] })],
+);

@@ -144,7 +144,7 @@ export const RECORDS: Groups = {
         example: "--month 2026-10",
         route: "GET /inspections",
         inputs: SCOPE,
-        columns: "id createdAt plate failed driverName",
+        columns: "createdAt plate driverName failed photoIds",
       }),
     },
   },

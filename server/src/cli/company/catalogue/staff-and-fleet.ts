@@ -59,6 +59,12 @@ export const STAFF_AND_FLEET: Groups = {
         },
         run: invite,
       },
+      "sign-out": {
+        summary: "Sign a driver out on every phone, as when one is lost.",
+        example: "60001235",
+        route: "POST /drivers/:id/sign-out",
+        inputs: { id: driver("<driver>") },
+      },
       end: {
         summary: "End an employment. Records made before now can still arrive.",
         example: "60001235",
