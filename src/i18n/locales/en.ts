@@ -308,7 +308,7 @@ export const en = {
     steering: "Steering",
     glass: "Glass",
     wipers: "Wipers",
-    leaks: "No leaks",
+    leaks: "Leak check",
     doors: "Doors",
     load: "Load secured",
     air_brakes: "Air brakes",
