@@ -82,3 +82,19 @@ test("drivers are rate-limited when asked", async () => {
   const driver = await firstDriver({ rateLimited: 3 });
   expect(await together(5, () => driver.get("/zones"))).toEqual({ 200: 3, rate_limited: 2 });
 });
+
+test("the sample fills every list", async () => {
+  const driver = await firstDriver({ sample: true });
+  for (const list of [
+    "shifts",
+    "custody",
+    "faults",
+    "inspections",
+    "requests",
+    "payslips",
+    "ratings",
+    "certificates",
+  ]) {
+    expect(await driver.ok("GET", `/${list}`), list).not.toEqual([]);
+  }
+});
