@@ -6,6 +6,7 @@ import { FleetController } from "./fleet/fleet.controller";
 import { MediaController } from "./media/media.controller";
 import { PhotosService } from "./media/photos.service";
 import { RecordsController } from "./records/records.controller";
+import { OwnShiftsController } from "./shifts/own-shifts.controller";
 import { SyncController } from "./sync/sync.controller";
 import { SyncService } from "./sync/sync.service";
 
@@ -17,6 +18,7 @@ import { SyncService } from "./sync/sync.service";
     DriverController,
     FleetController,
     MediaController,
+    OwnShiftsController,
     RecordsController,
     SyncController,
   ],

@@ -7,7 +7,7 @@ import { assignments, maintenanceRecords, maintenanceRules } from "../src/databa
 import { custodyItems } from "../src/database/schema/records";
 import { replaceZones } from "../src/fleet/zones";
 import { CompanyActs } from "./support/company-acts";
-import { expense, hoursAgo, store, supply } from "./support/records";
+import { expense, hoursAgo, shiftEnd, shiftStart, store, supply } from "./support/records";
 import { testServer, type TestDriver } from "./support/test-server";
 
 const server = testServer({ publicUrl: "https://shifts.example/" });
@@ -39,6 +39,15 @@ describe("a long list", () => {
     expect((await driver.get(`/custody?before=${id}`)).status).toBe(404);
     expect((await driver.get("/shifts?limit=501")).body.message).toContain("500");
   });
+});
+
+test("the active shift heads the first page whatever its time, and no other", async () => {
+  const ended = await store(driver, "shift", await shiftEnd(driver, await shiftStart(driver)));
+  const active = await store(driver, "shift", await shiftStart(driver, { startAt: hoursAgo(900) }));
+  expect(await read("/shifts")).toEqual([active, ended]);
+  expect(await read("/shifts?limit=1")).toEqual([active]);
+  expect(await read(`/shifts?before=${active.id}`)).toEqual([ended]);
+  expect(await read(`/shifts?before=${ended.id}`)).toEqual([]);
 });
 
 test("custody can be read by kind", async () => {

@@ -70,7 +70,7 @@ export class InvitationsService {
     }
     if (found.invitations.usedAt) {
       const message = "This invitation has been used. Sign in with the phone number.";
-      throw new ApiError<"invitation_used">(410, "invitation_used", message);
+      throw new ApiError(410, "invitation_used", message);
     }
     if (found.invitations.expiresAt <= this.clock.now()) {
       throw new ApiError(410, "invitation_expired", "This invitation has expired.");

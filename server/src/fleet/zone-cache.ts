@@ -1,26 +1,50 @@
 import { MAX_ZONE_VERTICES } from "@driver-shifts/domain/limits";
 import type { Zone } from "@driver-shifts/domain/wire/zone";
-import { polygonsOf } from "@driver-shifts/domain/zones";
+import { checkZones, polygonsOf, type Point, type ZoneAnswer } from "@driver-shifts/domain/zones";
 import { LRUCache } from "lru-cache";
 import type { Database } from "../database/database";
 import { readZones } from "./zones";
 
+export type ZoneCheck = (point: Point) => ZoneAnswer;
+
+function verticesOf({ polygon }: Zone): (readonly [number, number, ...number[]])[] {
+  return polygonsOf(polygon).flat(2);
+}
+
+function rangeOf(values: number[]): (value: number) => boolean {
+  const [least, most] = [Math.min(...values), Math.max(...values)];
+  return (value) => least <= value && value <= most;
+}
+
+/** Gives `checkZones` only the zones whose bounding box holds the point. */
+function checkFor(zones: Zone[]): ZoneCheck {
+  const boxes = zones.map((zone) => ({
+    zone,
+    spansLng: rangeOf(verticesOf(zone).map(([lng]) => lng)),
+    spansLat: rangeOf(verticesOf(zone).map(([, lat]) => lat)),
+  }));
+  return (point) => {
+    const near = boxes.filter((box) => box.spansLng(point.lng) && box.spansLat(point.lat));
+    // With none near, any one zone tells "outside" from "no zones".
+    return checkZones(point, near.length > 0 ? near.map(({ zone }) => zone) : zones.slice(0, 1));
+  };
+}
+
 /** Spares each shift from reading and parsing every polygon. Kept by revision, so it is never out of date. */
 export class ZoneCache {
-  private readonly byRevision = new LRUCache<string, Zone[]>({
+  private readonly byRevision = new LRUCache<string, ZoneCheck>({
     maxSize: 50 * MAX_ZONE_VERTICES,
-    sizeCalculation: (zones) =>
-      1 + zones.flatMap((zone) => polygonsOf(zone.polygon).flat(2)).length,
   });
 
   async of(
     { companyId, zonesRevision }: { companyId: string; zonesRevision: string },
     database: Database,
-  ): Promise<Zone[]> {
+  ): Promise<ZoneCheck> {
     const kept = this.byRevision.get(zonesRevision);
     if (kept) return kept;
     const zones = await readZones(database, companyId);
-    this.byRevision.set(zonesRevision, zones);
-    return zones;
+    const check = checkFor(zones);
+    this.byRevision.set(zonesRevision, check, { size: 1 + zones.flatMap(verticesOf).length });
+    return check;
   }
 }

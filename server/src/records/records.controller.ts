@@ -8,7 +8,6 @@ import {
 import { faultReportSchema, type FaultReport } from "@driver-shifts/domain/wire/fault";
 import { inspectionSchema, type Inspection } from "@driver-shifts/domain/wire/inspection";
 import { hrRequestSchema, type HrRequest } from "@driver-shifts/domain/wire/request";
-import { shiftSchema, type Shift } from "@driver-shifts/domain/wire/shift";
 import { pageQuerySchema, type PageQuery } from "@driver-shifts/domain/wire/values";
 import { Controller, Get, Query } from "@nestjs/common";
 import { eq, type SQL } from "drizzle-orm";
@@ -17,14 +16,7 @@ import { z } from "zod";
 import { Database } from "../database/database";
 import { readPage } from "../database/paging";
 import { custodyItems, faultReports, hrRequests, inspections } from "../database/schema/records";
-import { shifts } from "../database/schema/shifts";
-import {
-  toCustodyItem,
-  toFaultReport,
-  toHrRequest,
-  toInspection,
-  toShift,
-} from "../database/to-wire";
+import { toCustodyItem, toFaultReport, toHrRequest, toInspection } from "../database/to-wire";
 import { CurrentDriver, type SignedInDriver } from "../http/access";
 import { Answers } from "../http/openapi";
 import type { DriverTable } from "../sync/find-own";
@@ -38,12 +30,6 @@ const Page = Query({ schema: pageQuerySchema });
 export class RecordsController {
   constructor(private readonly database: Database) {}
 
-  @Get("shifts")
-  @Answers(shiftSchema.array(), "The driver's shifts, newest first")
-  async shifts(@CurrentDriver() driver: SignedInDriver, @Page page: PageQuery): Promise<Shift[]> {
-    return (await this.read(shifts, shifts.startAt, driver, page)).map(toShift);
-  }
-
   @Get("custody")
   @Answers(custodyItemSchema.array(), "The driver's cash, supplies and expenses, newest first")
   async custody(
@@ -51,7 +37,7 @@ export class RecordsController {
     @Query({ schema: custodyQuerySchema }) query: z.output<typeof custodyQuerySchema>,
   ): Promise<CustodyItem[]> {
     const ofKind = query.kind && eq(custodyItems.kind, query.kind);
-    const rows = await this.read(custodyItems, custodyItems.createdAt, driver, query, ofKind);
+    const rows = await this.read(custodyItems, driver, query, ofKind);
     return rows.map(toCustodyItem);
   }
 
@@ -67,7 +53,7 @@ export class RecordsController {
     @CurrentDriver() driver: SignedInDriver,
     @Page page: PageQuery,
   ): Promise<FaultReport[]> {
-    return (await this.read(faultReports, faultReports.createdAt, driver, page)).map(toFaultReport);
+    return (await this.read(faultReports, driver, page)).map(toFaultReport);
   }
 
   @Get("inspections")
@@ -76,7 +62,7 @@ export class RecordsController {
     @CurrentDriver() driver: SignedInDriver,
     @Page page: PageQuery,
   ): Promise<Inspection[]> {
-    return (await this.read(inspections, inspections.createdAt, driver, page)).map(toInspection);
+    return (await this.read(inspections, driver, page)).map(toInspection);
   }
 
   @Get("requests")
@@ -85,17 +71,16 @@ export class RecordsController {
     @CurrentDriver() driver: SignedInDriver,
     @Page page: PageQuery,
   ): Promise<HrRequest[]> {
-    return (await this.read(hrRequests, hrRequests.createdAt, driver, page)).map(toHrRequest);
+    return (await this.read(hrRequests, driver, page)).map(toHrRequest);
   }
 
-  private read<Table extends DriverTable>(
+  private read<Table extends DriverTable & { createdAt: PgColumn }>(
     table: Table,
-    time: PgColumn,
     { driverId }: SignedInDriver,
     page: PageQuery,
     filter?: SQL,
   ): Promise<Table["$inferSelect"][]> {
     const owner = eq(table.driverId, driverId);
-    return readPage(this.database, { table, time, owner, filter }, page);
+    return readPage(this.database, { table, time: table.createdAt, owner, filter }, page);
   }
 }

@@ -80,7 +80,7 @@ export class ShiftHandler implements RecordHandler<ShiftPayload, ShiftRow> {
     });
     if (!facts?.followsLastShift) return null;
     const { vehicleKm } = facts;
-    const around = { vehicleKm, zones: await this.zones.of(facts, this.database) };
+    const around = { vehicleKm, checkZones: await this.zones.of(facts, this.database) };
     const shift = withEnd(started(payload, change, around), payload, change, around);
     const readings = { vehicleKm, raisedKm: readingAfter(vehicleKm, shift) };
     return (await this.quickInsert(shift, change, this.needsOf(payload), readings)) ? shift : null;
@@ -116,7 +116,7 @@ export class ShiftHandler implements RecordHandler<ShiftPayload, ShiftRow> {
       .where(eq(vehicles.id, vehicleId))
       .for("no key update", { of: vehicles })
       .then(onlyRow);
-    return { vehicleKm: facts.vehicleKm, zones: await this.zones.of(facts, transaction) };
+    return { vehicleKm: facts.vehicleKm, checkZones: await this.zones.of(facts, transaction) };
   }
 
   /** Counts a shift towards its vehicle's reading, and against the driver's other shifts. */

@@ -8,17 +8,17 @@ import {
   type ShiftPayload,
   type ZoneOutcome,
 } from "@driver-shifts/domain/wire/shift";
-import type { Zone, ZoneName } from "@driver-shifts/domain/wire/zone";
-import { checkZones } from "@driver-shifts/domain/zones";
+import type { ZoneName } from "@driver-shifts/domain/wire/zone";
 import type { shifts } from "../database/schema/shifts";
 import { toShift } from "../database/to-wire";
+import type { ZoneCheck } from "../fleet/zone-cache";
 import type { Change } from "../sync/record-handler";
 
 export type ShiftRow = typeof shifts.$inferSelect;
 
 /** What the server knows that the phone may not. */
 export interface Surroundings {
-  zones: readonly Zone[];
+  checkZones: ZoneCheck;
   vehicleKm: number;
 }
 
@@ -40,9 +40,9 @@ function locate(
   lat: number | null,
   lng: number | null,
   phoneOutcome: ZoneOutcome | null,
-  zones: readonly Zone[],
+  checkZones: ZoneCheck,
 ): { outcome: ZoneOutcome; zone: ZoneName | null } {
-  if (lat !== null && lng !== null) return checkZones({ lat, lng }, zones);
+  if (lat !== null && lng !== null) return checkZones({ lat, lng });
   const reason = NO_FIX_REASONS.find((known) => known === phoneOutcome);
   return { outcome: reason ?? "unavailable", zone: null };
 }
@@ -60,10 +60,10 @@ export function flagged(shift: ShiftRow, found: Partial<Record<ShiftFlag, boolea
 export function started(
   payload: ShiftPayload,
   change: Change,
-  { zones, vehicleKm }: Surroundings,
+  { checkZones, vehicleKm }: Surroundings,
 ): ShiftRow {
   const { startLat, startLng, startOdometerKm } = payload;
-  const { outcome, zone } = locate(startLat, startLng, payload.startZoneOutcome, zones);
+  const { outcome, zone } = locate(startLat, startLng, payload.startZoneOutcome, checkZones);
   const shift: ShiftRow = {
     id: payload.id,
     companyId: change.driver.companyId,
@@ -99,11 +99,11 @@ export function withEnd(
   shift: ShiftRow,
   payload: ShiftPayload,
   change: Change,
-  { zones }: Surroundings,
+  { checkZones }: Surroundings,
 ): ShiftRow {
   const { endAt, endOdometerKm, endCashKwd, endLat, endLng, endInZone } = payload;
   if (endAt === null || endOdometerKm === null || endCashKwd === null) return shift;
-  const { outcome, zone } = locate(endLat, endLng, payload.endZoneOutcome, zones);
+  const { outcome, zone } = locate(endLat, endLng, payload.endZoneOutcome, checkZones);
   const ended: ShiftRow = {
     ...shift,
     status: "closed",
