@@ -9,6 +9,7 @@ test.each<[string, unknown, Reader]>([
   ["KD 1,325.750", 1_325_750, readFils],
   ["٣٢٥٫٧٥٠ د.ك", 325_750, readFils],
   ["1.325,75", 1_325_750, readFils],
+  ["1.98125E+02", 198_125, readFils],
   ["12,000 km", 12_000, readKm],
   ["٤", 4, readScore],
   ["4/5", 4, readScore],
@@ -29,6 +30,7 @@ test.each<[string, unknown, Reader]>([
 test.each<[string, string, Reader]>([
   ["325,750", "is ambiguous", readFils],
   ["325.7501", "more than three decimals", readFils],
+  ["1.33E+03", "lost digits", readFils],
   ["-5", "is negative", readFils],
   ["1000000", "above the limit of 999999.999", readFils],
   ["12.000", "not a whole number", readKm],

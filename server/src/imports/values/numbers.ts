@@ -18,25 +18,27 @@ const CAUSES: Partial<Record<FieldProblem, string>> = {
   odometer_too_large: `is above the limit of ${MAX_ODOMETER_KM}.`,
 };
 
-/** Excel saves a number that is too wide for its column as 9.66E+10, and the other digits are gone. */
-export function refuseIfShortened(text: string): void {
-  if (/^\d([.,]\d+)?e[+-]?\d+$/i.test(text)) {
-    refuseValue(text, "is in exponent notation, which may have lost digits. Write it in full.");
-  }
+/** Spells out a number such as 3.100E+03. Excel saves one too wide for its column as 9.66E+10, with digits gone. */
+export function inFull(text: string, decimals = 0): string {
+  const plain = compact(text);
+  const [, fraction = "", exponent] = /^\d(?:\.(\d+))?e([+-]?\d\d?)$/i.exec(plain) ?? [];
+  if (exponent === undefined) return plain;
+  return fraction.length >= Number(exponent) + decimals
+    ? String(Number(plain))
+    : refuseValue(text, "is in exponent notation, and may have lost digits. Write it in full.");
 }
 
 function valueOf(text: string, reading: Reading<number>): number {
   if (reading.ok) return reading.value;
-  refuseIfShortened(text);
   return refuseValue(text, CAUSES[reading.problem] ?? "is not a number.");
 }
 
 export function readFils(text: string): number {
-  return valueOf(text, readAmount(compact(text).replace(DINAR_SIGN, "")));
+  return valueOf(text, readAmount(inFull(text, 3).replace(DINAR_SIGN, "")));
 }
 
 export function readWholeNumber(text: string): number {
-  return valueOf(text, readOdometer(text));
+  return valueOf(text, readOdometer(inFull(text)));
 }
 
 export function readKm(text: string): number {
@@ -44,6 +46,6 @@ export function readKm(text: string): number {
 }
 
 export function readScore(text: string): number {
-  const score = /^([1-5])([.,٫]0+)?(\/5)?$/.exec(compact(text))?.[1];
+  const score = /^([1-5])([.,٫]0+)?(\/5)?$/.exec(inFull(text))?.[1];
   return Number(score ?? refuseValue(text, "is not a whole number from 1 to 5."));
 }

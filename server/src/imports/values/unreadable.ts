@@ -4,7 +4,8 @@ const SHOWN_LENGTH = 40;
 export class Unreadable extends Error {}
 
 export function quoted(text: string): string {
-  return `"${text.length > SHOWN_LENGTH ? `${text.slice(0, SHOWN_LENGTH)}…` : text}"`;
+  const shown = text.slice(0, SHOWN_LENGTH).replace(/\s/g, " ");
+  return `"${shown}${text.length > SHOWN_LENGTH ? "…" : ""}"`;
 }
 
 export function refuseValue(text: string, cause: string): never {
