@@ -3,7 +3,6 @@ import { defineConfig } from "rolldown";
 export default defineConfig({
   input: { cli: "server/src/cli/main.ts", "stand-in": "server/src/stand-in/main.ts" },
   platform: "node",
-  logLevel: "warn",
   tsconfig: "server/tsconfig.json",
   // Every package but the domain, which is not published, and the compiler's decorator helpers.
   external: /^(?!@driver-shifts\/|@oxc-project\/|[A-Za-z]:)[@a-z]/,

@@ -17,16 +17,39 @@ function kwdOrNull(fils: number | null): string | null {
   return fils === null ? null : toKwd(fils);
 }
 
+/** Field by field, because copying so wide a row by spreading it is several times slower. */
 export function toShift(row: typeof shifts.$inferSelect): Shift {
-  const { companyId, odometerReviewedAt, startCashFils, endCashFils, ...shared } = row;
   return {
-    ...shared,
+    id: row.id,
+    driverId: row.driverId,
+    vehicleId: row.vehicleId,
+    status: row.status,
+    flags: row.flags,
     startAt: row.startAt.toISOString(),
-    startCashKwd: toKwd(startCashFils),
+    startOdometerKm: row.startOdometerKm,
+    startFloorKm: row.startFloorKm,
+    originalStartOdometerKm: row.originalStartOdometerKm,
+    startCashKwd: toKwd(row.startCashFils),
+    startPhotoId: row.startPhotoId,
+    startLat: row.startLat,
+    startLng: row.startLng,
+    startAccuracyM: row.startAccuracyM,
+    startMocked: row.startMocked,
     startInZone: row.startZoneOutcome === "inside",
+    startZoneOutcome: row.startZoneOutcome,
+    startZone: row.startZone,
     endAt: row.endAt?.toISOString() ?? null,
-    endCashKwd: kwdOrNull(endCashFils),
+    endOdometerKm: row.endOdometerKm,
+    endCashKwd: kwdOrNull(row.endCashFils),
+    orderCount: row.orderCount,
+    slipPhotoId: row.slipPhotoId,
+    endLat: row.endLat,
+    endLng: row.endLng,
+    endAccuracyM: row.endAccuracyM,
+    endMocked: row.endMocked,
     endInZone: row.endZoneOutcome && row.endZoneOutcome === "inside",
+    endZoneOutcome: row.endZoneOutcome,
+    endZone: row.endZone,
   };
 }
 

@@ -30,21 +30,26 @@ function checkFor(zones: Zone[]): ZoneCheck {
   };
 }
 
-/** Spares each shift from reading and parsing every polygon. Kept by revision, so it is never out of date. */
-export class ZoneCache {
-  private readonly byRevision = new LRUCache<string, ZoneCheck>({
-    maxSize: 50 * MAX_ZONE_VERTICES,
-  });
+interface KeptZones {
+  zonesRevision: string;
+  checkZones: ZoneCheck;
+}
 
-  async of(
-    { companyId, zonesRevision }: { companyId: string; zonesRevision: string },
-    database: Database,
-  ): Promise<ZoneCheck> {
-    const kept = this.byRevision.get(zonesRevision);
-    if (kept) return kept;
+/** Spares each shift from reading and parsing every polygon. */
+export class ZoneCache {
+  private readonly byCompany = new LRUCache<string, KeptZones>({ maxSize: 50 * MAX_ZONE_VERTICES });
+
+  /** May be out of date, so whoever uses it has the database confirm the revision. */
+  lastSeen(companyId: string): KeptZones | undefined {
+    return this.byCompany.get(companyId);
+  }
+
+  async at(zonesRevision: string, companyId: string, database: Database): Promise<ZoneCheck> {
+    const seen = this.lastSeen(companyId);
+    if (seen?.zonesRevision === zonesRevision) return seen.checkZones;
     const zones = await readZones(database, companyId);
-    const check = checkFor(zones);
-    this.byRevision.set(zonesRevision, check, { size: 1 + zones.flatMap(verticesOf).length });
-    return check;
+    const fresh = { zonesRevision, checkZones: checkFor(zones) };
+    this.byCompany.set(companyId, fresh, { size: 1 + zones.flatMap(verticesOf).length });
+    return fresh.checkZones;
   }
 }

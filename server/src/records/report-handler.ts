@@ -59,10 +59,10 @@ export class ReportHandler<
     return findOwn(transaction, this.kind.table, change);
   }
 
-  async createQuickly(payload: Payload, change: Change): Promise<Row | null> {
+  async createQuickly(payload: Payload, change: Change, needs: Needs): Promise<Row | null> {
     if (this.objectionTo(payload, change)) return null;
     const row = this.newRow(payload, change);
-    return (await this.quickInsert(row, change, this.needsOf(payload, change))) ? row : null;
+    return (await this.quickInsert(row, change, needs)) ? row : null;
   }
 
   create(payload: Payload, change: Change): Write<Row> {

@@ -11,17 +11,21 @@ export type QuickInsert<Row> = (
   row: Row,
   change: Change,
   needs: Needs,
-  sideEffectValues?: Record<string, unknown>,
+  extraValues?: Record<string, unknown>,
 ) => Promise<boolean>;
 
-/**
- * One prepared statement that checks the session and the needs, notes the operation and stores a
- * new record. `sideEffect` is one more statement inside it, which may read the row as `stored`.
- */
+interface Extras {
+  /** Also has to hold. */
+  condition: SQL;
+  /** One more statement, which may read the new row as `stored`. */
+  sideEffect: SQL;
+}
+
+/** One prepared statement that checks the session and the needs, notes the operation and stores a new record. */
 export function prepareQuickInsert<Table extends PgTable>(
   database: Database,
   table: Table,
-  sideEffect: SQL = sql`select`,
+  extras?: Extras,
 ): QuickInsert<Table["$inferSelect"]> {
   const columns = Object.entries(getTableColumns<PgTable>(table));
   const cells = columns.map(
@@ -30,7 +34,8 @@ export function prepareQuickInsert<Table extends PgTable>(
   const noted = database
     .insert(operations)
     .select(
-      sql`select id, ${sql.placeholder("subject")}, ${sql.placeholder("key")}, true from driver`,
+      sql`select id, ${sql.placeholder("subject")}, ${sql.placeholder("key")}, true
+        from driver where ${extras?.condition ?? sql`true`}`,
     )
     .onConflictDoNothing();
   const stored = database.insert(table).select(sql`select ${sql.join(cells, sql`, `)} from noted`);
@@ -38,7 +43,7 @@ export function prepareQuickInsert<Table extends PgTable>(
     driver: DRIVER_IN_GOOD_STANDING,
     noted: noted.returning().getSQL(),
     stored: stored.returning().getSQL(),
-    side_effect: sideEffect,
+    ...(extras && { side_effect: extras.sideEffect }),
   };
   const statement = database
     .with(...Object.entries(steps).map(([name, step]) => database.$with(name, {}).as(step)))
@@ -46,12 +51,8 @@ export function prepareQuickInsert<Table extends PgTable>(
     .from(sql`stored`)
     .prepare(`quick_insert_${getTableName(table)}`);
 
-  return async (row: Record<string, unknown>, change, needs, sideEffectValues) => {
-    const values = Object.assign(
-      standingValues(change, needs),
-      operationOf(change),
-      sideEffectValues,
-    );
+  return async (row: Record<string, unknown>, change, needs, extraValues) => {
+    const values = Object.assign(standingValues(change, needs), operationOf(change), extraValues);
     for (const [name, column] of columns) {
       values[name] = row[name] === null ? null : column.mapToDriverValue(row[name]);
     }

@@ -29,7 +29,7 @@ export interface RecordHandler<Payload, Row> {
   find(transaction: Database, change: Change): Promise<Row | undefined>;
   toWire(row: Row): unknown;
   /** Stores an ordinary new record without a transaction. Null leaves it to `create`. */
-  createQuickly?(payload: Payload, change: Change): Promise<Row | null>;
+  createQuickly?(payload: Payload, change: Change, needs: Needs): Promise<Row | null>;
   create(payload: Payload, change: Change): Write<Row>;
   update(stored: Row, payload: Payload, change: Change): Write<Row>;
   /** Absent if the kind cannot be deleted. */

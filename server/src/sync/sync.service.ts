@@ -79,7 +79,8 @@ export class SyncService {
     const handler = this.handlers[change.entity];
     const payload = readPayload(handler, change);
     if (change.op === "create" && payload?.success) {
-      const row = await handler.createQuickly?.(payload.data, change);
+      const needs = handler.needsOf(payload.data, change);
+      const row = await handler.createQuickly?.(payload.data, change, needs);
       if (row) return { wasAlreadyStored: false, record: handler.toWire(row) };
     }
     return this.database.transaction((transaction) =>

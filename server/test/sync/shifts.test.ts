@@ -11,6 +11,8 @@ const company = new CompanyActs(server);
 let driver: TestDriver;
 beforeEach(async () => {
   driver = await server.addDriver();
+  // A company's first shift always takes a transaction; later ones try one statement first.
+  await start({}, await server.addDriver({ companyId: driver.companyId }));
 });
 
 const start = async (fields = {}, who = driver) =>
