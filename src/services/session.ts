@@ -1,4 +1,5 @@
 import { signInSchema, type SignIn } from "@driver-shifts/domain/wire/account";
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { Api } from "./api/api";
 import type { Ports } from "./ports";
@@ -23,6 +24,9 @@ export class Session {
     endedFor: null,
     wasUsed: false,
   }));
+
+  /** A refresh that ends during a sign-out must not put its tokens back in the vault. */
+  private readonly inTurn = pLimit(1);
 
   constructor(private readonly ports: Ports) {}
 
@@ -53,8 +57,10 @@ export class Session {
 
   async signOut(): Promise<void> {
     const { workspace } = this;
-    await this.ports.vault.clear();
-    this.close(null);
+    await this.inTurn(async () => {
+      await this.ports.vault.clear();
+      this.close(null);
+    });
     // Without signal the server's session runs out by itself; its tokens are gone from here either way.
     void workspace?.api.logOut().catch(() => undefined);
   }
@@ -71,9 +77,10 @@ export class Session {
   private open({ driver, ...tokens }: SignIn, shelf: Shelf): Workspace {
     const isCurrent = (): boolean => this.workspace?.api === api;
     const api: Api = new Api(this.ports, tokens, {
-      refreshed: async (renewed) => {
-        if (isCurrent()) await this.remember({ ...renewed, driver });
-      },
+      refreshed: (renewed) =>
+        this.inTurn(async () => {
+          if (isCurrent()) await this.remember({ ...renewed, driver });
+        }),
       ended: () => {
         if (!isCurrent()) return;
         this.close(workspace.driver.phone);

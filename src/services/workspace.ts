@@ -33,6 +33,8 @@ export class Workspace {
     this.outbox = new Outbox(shelf, ports);
     this.reads = new Reads(api, shelf, ports);
     this.drafts = new Drafts(shelf);
+    // Now, while its record is still in sight. It may be deleted before the form next opens.
+    this.drafts.clearWhere((draft) => this.isSpent(draft));
     this.files = new DriverFiles(ports.folderOf(signedInAs.id), api);
     this.engine = new SyncEngine(
       this.outbox,
@@ -41,6 +43,7 @@ export class Workspace {
       {
         received: async (entry, record) => {
           for (const name of await receive(this.reads, entry, record)) this.outdated.add(name);
+          await this.eraseOffersWithoutConsent();
         },
         idle: () => {
           void this.refresh([...this.outdated]);
@@ -57,7 +60,7 @@ export class Workspace {
   /** Resolves once the change is safe on the phone, without waiting for the network. */
   async save(change: Change): Promise<void> {
     await this.outbox.add(change);
-    if (change.entity === "consent") await this.eraseOffersWithoutConsent();
+    await this.eraseOffersWithoutConsent();
     void this.engine.run();
   }
 
@@ -75,18 +78,14 @@ export class Workspace {
       names.filter((name) => name !== "offers"),
       options,
     );
-    if (!names.includes("offers")) return;
-    if (this.driver.offersConsent) await this.reads.refresh(["offers"], options);
+    if (names.includes("offers") && this.driver.offersConsent)
+      await this.reads.refresh(["offers"], options);
     await this.eraseOffersWithoutConsent();
   }
 
-  /** A draft whose record was saved just before a crash is spent: reusing its id would lose the next record. */
   unspentDraft(form: string, basis: string): Draft | undefined {
     const draft = this.drafts.get(form);
-    if (draft?.basis !== basis) return undefined;
-    return this.shelf.rawText([OUTBOX_PREFIX, READ_PREFIX]).includes(draft.recordId)
-      ? undefined
-      : draft;
+    return draft?.basis === basis && !this.isSpent(draft) ? draft : undefined;
   }
 
   /** Unsent photos are always kept; uploaded ones only for the latest shifts. */
@@ -102,8 +101,16 @@ export class Workspace {
     this.reads.close();
   }
 
+  /** A draft whose record was saved just before a crash is spent: reusing its id would lose the next record. */
+  private isSpent({ recordId }: Draft): boolean {
+    return this.shelf.rawText([OUTBOX_PREFIX, READ_PREFIX]).includes(recordId);
+  }
+
   private async eraseOffersWithoutConsent(): Promise<void> {
     if (this.driver.offersConsent) return;
-    await this.reads.amend("offers", (offers) => (offers?.length ? [] : undefined));
+    const { initialData: stored } = this.reads.options("offers");
+    await this.reads.amend("offers", (shown) =>
+      shown?.length || stored()?.length ? [] : undefined,
+    );
   }
 }

@@ -35,13 +35,24 @@ export async function withTimeout<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
+  const { signal } = controller;
   const cancel = clock.after(ms, () => controller.abort());
+  // A transfer that has stalled halfway may never notice the signal.
+  const timedOut = new Promise<never>((_, reject) => signal.addEventListener("abort", reject));
   try {
-    return await work(controller.signal);
+    return await Promise.race([work(signal), timedOut]);
   } catch {
     throw new ApiError("no_connection");
   } finally {
     cancel();
+  }
+}
+
+function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
   }
 }
 
@@ -57,8 +68,7 @@ export function send(wire: Wire, { method, path, json, form, headers }: Call): P
         ...headers,
       },
     });
-    const body: unknown = await response.json().catch(() => undefined);
-    return { status: response.status, body };
+    return { status: response.status, body: readJson(await response.text()) };
   });
 }
 

@@ -5,6 +5,11 @@ import { isSameRecord, outboxEntrySchema, type Change, type OutboxEntry } from "
 
 export const OUTBOX_PREFIX = "outbox/";
 
+/** Last of all the entry's own, or a crash while removing them would bring back what it replaced. */
+function keysOf({ id, replaces }: OutboxEntry): string[] {
+  return [...replaces, id].map((storedId) => OUTBOX_PREFIX + storedId);
+}
+
 /** The durable queue of one driver's unsent changes. Each entry has its own key, so a save costs the same however long the queue is. */
 export class Outbox {
   readonly state = createStore<{ entries: readonly OutboxEntry[] }>(() => ({ entries: [] }));
@@ -31,7 +36,9 @@ export class Outbox {
   /** Resolves once the change is on disk. Saving a record that was refused corrects it, in its old place. */
   async add({ supersedes = false, ...change }: Change): Promise<void> {
     const earlier = this.entries.filter((entry) => isSameRecord(entry, change));
-    const replaced = supersedes || earlier.some(({ state }) => state === "refused") ? earlier : [];
+    const isCorrection = earlier.some(({ state }) => state === "refused");
+    // The first may be on its way. It has to be seen through, or it could arrive last and win.
+    const replaced = isCorrection ? earlier : supersedes ? earlier.slice(1) : [];
     const [first] = replaced;
     const entry: OutboxEntry = {
       ...change,
@@ -57,10 +64,10 @@ export class Outbox {
     await this.shelf.writeIfRoom(OUTBOX_PREFIX + id, updated);
   }
 
-  async remove({ id, replaces }: OutboxEntry): Promise<void> {
-    // Last of all the entry itself, or a crash here would bring back what it replaced.
-    for (const storedId of [...replaces, id]) await this.shelf.remove(OUTBOX_PREFIX + storedId);
-    this.show(this.entries.filter((entry) => entry.id !== id));
+  /** On a full disk a delivered entry stays stored, as the phone's only lasting copy. Sending it again is harmless. */
+  async markDelivered(entry: OutboxEntry): Promise<void> {
+    this.hide(entry);
+    await this.shelf.release(keysOf(entry));
   }
 
   /** Gives up a refused entry. A record that was never created takes its later changes with it. */
@@ -69,7 +76,14 @@ export class Outbox {
       refused.op === "create"
         ? this.entries.filter((entry) => isSameRecord(entry, refused))
         : [refused];
-    for (const entry of doomed.reverse()) await this.remove(entry);
+    for (const entry of doomed.reverse()) {
+      for (const key of keysOf(entry)) await this.shelf.remove(key);
+      this.hide(entry);
+    }
+  }
+
+  private hide({ id }: OutboxEntry): void {
+    this.show(this.entries.filter((entry) => entry.id !== id));
   }
 
   private show(entries: OutboxEntry[]): void {

@@ -9,6 +9,8 @@ import type { OutboxEntry } from "./entry";
 import type { Courier, Outcome, Setback } from "./sync-engine";
 
 const NETWORK_LOGIN_REQUIRED = 511;
+/** These say nothing against the record. A 409 is among them unless it names the record. */
+const PASSING_STATUSES = [408, 409, 429];
 
 /** Changes to the driver's own record have their own routes; all else goes to /sync. */
 function accountCall({ entity, op, payload }: OutboxEntry): Call | undefined {
@@ -27,7 +29,7 @@ function setbackOf({ status, body }: Reply): Setback {
   if (status < 400 || status === 401 || status === NETWORK_LOGIN_REQUIRED)
     return { result: "deferred" };
   const error = errorReplySchema.safeParse(body).data;
-  if (!error || status >= 500 || status === 408 || status === 429) {
+  if (!error || status >= 500 || PASSING_STATUSES.includes(status)) {
     return { result: "failed", reason: status === 429 ? "rate_limited" : "server_error" };
   }
   return { result: "refused", reason: error.code, record: error.record };
@@ -46,8 +48,9 @@ export class ServerCourier implements Courier {
   }
 
   async upload({ photoId, kind }: PhotoRef): Promise<Outcome<string>> {
-    const file = await this.files.photoBlob(photoId).catch(() => null);
-    if (!file) return { result: "refused", reason: "photo_missing" };
+    const file = await this.files.photoBlob(photoId);
+    // It was pruned after its upload, or taken on another phone. If neither, the server refuses the record.
+    if (!file) return { result: "delivered", value: photoId };
     const form = new FormData();
     form.append("photoId", photoId);
     form.append("kind", kind);

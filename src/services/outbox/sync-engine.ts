@@ -1,9 +1,8 @@
 import { backoffMs, MAX_ATTEMPTS } from "@driver-shifts/domain/backoff";
 import type { PhotoRef } from "@driver-shifts/domain/wire/photo";
 import pLimit from "p-limit";
-import { createStore } from "zustand/vanilla";
 import type { Clock } from "../ports";
-import type { OutboxEntry } from "./entry";
+import { nextInLanes, type OutboxEntry } from "./entry";
 import type { Outbox } from "./outbox";
 
 const PHOTOS_AT_ONCE = 3;
@@ -36,7 +35,6 @@ export interface SyncListener {
 
 /** Empties an outbox: photos first, each lane in order, lanes side by side. It knows no kind of record. */
 export class SyncEngine {
-  readonly state = createStore(() => ({ sending: false }));
   private readonly lanes = new Map<string, Promise<void>>();
   private readonly uploads = new Map<string, Promise<Outcome<string>>>();
   private readonly photoTurn = pLimit(PHOTOS_AT_ONCE);
@@ -55,22 +53,14 @@ export class SyncEngine {
   /** Sends what is due, and resolves when nothing more can be sent. */
   async run({ skipWaits = false } = {}): Promise<void> {
     this.deferred = false;
-    if (this.mayTry()) {
-      const seen = new Set(this.lanes.keys());
-      for (const entry of this.outbox.entries) {
-        if (seen.has(entry.lane)) continue;
-        seen.add(entry.lane);
-        if (entry.state === "queued" && (skipWaits || this.waitMs(entry) === 0))
-          this.startLane(entry);
-      }
-      this.setTimer();
+    for (const entry of this.ready()) {
+      if (skipWaits || this.waitMs(entry) === 0) this.startLane(entry.lane);
     }
+    this.setTimer();
     while (this.lanes.size > 0) await Promise.all(this.lanes.values());
   }
 
-  async retry({ id, photos, state }: OutboxEntry): Promise<void> {
-    // The refusal may have been of a photo that the server no longer has.
-    if (state === "refused") for (const { photoId } of photos) this.uploads.delete(photoId);
+  async retry({ id }: OutboxEntry): Promise<void> {
     await this.outbox.update(id, { state: "queued", attempts: 0, nextTryAt: 0, reason: null });
     await this.run();
   }
@@ -82,7 +72,12 @@ export class SyncEngine {
   }
 
   private mayTry(): boolean {
-    return !this.stopped && !this.deferred && this.courier.canTry();
+    return !this.stopped && this.courier.canTry();
+  }
+
+  private ready(): OutboxEntry[] {
+    if (!this.mayTry()) return [];
+    return nextInLanes(this.outbox.entries.filter(({ lane }) => !this.lanes.has(lane)));
   }
 
   private waitMs({ nextTryAt, attempts }: OutboxEntry): number {
@@ -93,52 +88,41 @@ export class SyncEngine {
 
   private setTimer(): void {
     this.cancelTimer?.();
-    if (this.stopped || !this.courier.canTry()) return;
-    const waiting = this.outbox.entries.filter(
-      ({ state, attempts, lane }) => state === "queued" && attempts > 0 && !this.lanes.has(lane),
-    );
-    const wait = this.deferred
-      ? DEFERRED_WAIT_MS
-      : Math.min(...waiting.map((entry) => this.waitMs(entry)));
-    if (wait !== Infinity) this.cancelTimer = this.clock.after(wait, () => void this.run());
+    const waits = this.ready().map((entry) => this.waitMs(entry));
+    if (waits.length === 0) return;
+    const wait = this.deferred ? DEFERRED_WAIT_MS : Math.min(...waits);
+    this.cancelTimer = this.clock.after(wait, () => void this.run());
   }
 
-  private startLane(head: OutboxEntry): void {
-    const finished = this.drain(head)
-      // Storage would not let go of a delivered entry. Sending it again later is harmless.
-      .catch(() => void (this.deferred = true))
-      .then(() => {
-        this.lanes.delete(head.lane);
-        this.setTimer();
-        if (this.lanes.size > 0 || this.stopped) return;
-        this.state.setState({ sending: false });
-        this.listener.idle();
-      });
-    this.lanes.set(head.lane, finished);
-    if (this.lanes.size === 1) this.state.setState({ sending: true });
+  private startLane(lane: string): void {
+    const finished = this.drain(lane).finally(() => {
+      this.lanes.delete(lane);
+      this.setTimer();
+      if (this.lanes.size === 0 && !this.stopped) this.listener.idle();
+    });
+    this.lanes.set(lane, finished);
   }
 
-  private async drain(head: OutboxEntry): Promise<void> {
-    const inLane = ({ lane }: OutboxEntry): boolean => lane === head.lane;
+  private async drain(lane: string): Promise<void> {
+    const inLane = (): OutboxEntry[] => this.outbox.entries.filter((entry) => entry.lane === lane);
     // Later entries wait their turn, but their photos need not.
-    for (const entry of this.outbox.entries.filter(inLane)) void this.uploadPhotos(entry);
-    let entry: OutboxEntry | undefined = head;
-    while (entry?.state === "queued") {
+    for (const entry of inLane()) void this.uploadPhotos(entry);
+    for (let [entry] = nextInLanes(inLane()); entry; [entry] = nextInLanes(inLane())) {
       const { remoteKeys, setback } = await this.uploadPhotos(entry);
       const ready = { ...entry, remoteKeys };
       const outcome =
         setback ?? (await this.recordTurn(() => this.attempt(() => this.courier.deliver(ready))));
       if (this.stopped) return;
-      if (outcome.result !== "delivered") return this.noteSetback(entry, remoteKeys, outcome);
+      if (outcome.result !== "delivered") return this.noteSetback(ready, outcome);
       await this.listener.received(entry, outcome.value);
-      await this.outbox.remove(entry);
-      entry = this.outbox.entries.find(inLane);
+      if (this.stopped) return;
+      await this.outbox.markDelivered(entry);
     }
   }
 
   private async attempt<Value>(send: () => Promise<Outcome<Value>>): Promise<Outcome<Value>> {
-    if (!this.mayTry()) return { result: "deferred" };
-    const outcome = await send();
+    if (this.deferred || !this.mayTry()) return { result: "deferred" };
+    const outcome = await send().catch((): Setback => ({ result: "failed", reason: "device" }));
     if (outcome.result === "deferred") this.deferred = true;
     return outcome;
   }
@@ -167,24 +151,23 @@ export class SyncEngine {
     return { remoteKeys, setback };
   }
 
-  private async noteSetback(
-    entry: OutboxEntry,
-    remoteKeys: Record<string, string>,
-    setback: Setback,
-  ): Promise<void> {
-    if (setback.result === "deferred") {
-      this.deferred = true;
-    } else if (setback.result === "refused") {
-      if (setback.record) await this.listener.received(entry, setback.record);
-      await this.outbox.update(entry.id, { state: "refused", reason: setback.reason });
+  private async noteSetback(entry: OutboxEntry, setback: Setback): Promise<void> {
+    if (setback.result === "deferred") return;
+    const { reason } = setback;
+    if (setback.result === "refused") {
+      if (setback.record !== undefined) await this.listener.received(entry, setback.record);
+      // The refusal may be of a photo that the server no longer has.
+      for (const { photoId } of entry.photos) this.uploads.delete(photoId);
+      if (!this.stopped)
+        await this.outbox.update(entry.id, { state: "refused", reason, remoteKeys: {} });
     } else {
       const attempts = entry.attempts + 1;
       await this.outbox.update(entry.id, {
         state: attempts < MAX_ATTEMPTS ? "queued" : "failed",
-        reason: setback.reason,
+        reason,
         attempts,
         nextTryAt: this.clock.now() + backoffMs(attempts),
-        remoteKeys,
+        remoteKeys: entry.remoteKeys,
       });
     }
   }

@@ -106,12 +106,18 @@ export function balanceAfter(
   };
 }
 
-export function overlayBalance(balance: CashBalance, entries: readonly OutboxEntry[]): CashBalance {
+/** `expenses` is the server's list, which shows that one whose reply was lost has been decided since. */
+export function overlayBalance(
+  balance: CashBalance,
+  entries: readonly OutboxEntry[],
+  expenses: readonly CustodyItem[] = [],
+): CashBalance {
   // An edit counts only while the server still has the expense as pending, or does not have it at all.
   const open = new Set([
     ...balance.pendingExpenses.map(({ id }) => id),
     ...entries.filter(({ op }) => op === "create").map(({ entityId }) => entityId),
   ]);
+  for (const { id } of expenses.filter(isSettled)) open.delete(id);
   const unsent = [...unsentIn("expenses", entries)].filter(([id]) => open.has(id));
   return balanceAfter(
     balance,

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@driver-shifts/domain/calendar";
-import { QueryClient, type QueryFunction } from "@tanstack/react-query";
+import { QueryClient, type Query, type QueryFunction } from "@tanstack/react-query";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Api } from "../api/api";
@@ -31,6 +31,8 @@ export class Reads {
     lastSyncAt: null,
     answering: true,
   }));
+  /** The query client's own idea of freshness would stop all reading once the clock is set back. */
+  private readonly readAt = new Map<ResourceName, number>();
   private closed = false;
 
   constructor(
@@ -47,7 +49,9 @@ export class Reads {
       queryKey: [name],
       queryFn: async (context) => {
         const value = await this.fetch(path, schema);
-        if (!context.signal.aborted) await this.store(READ_PREFIX + name, value);
+        if (context.signal.aborted) return value;
+        this.readAt.set(name, this.ports.clock.now());
+        await this.store(READ_PREFIX + name, value);
         return value;
       },
       initialData: () => this.shelf.read(READ_PREFIX + name, schema),
@@ -57,8 +61,7 @@ export class Reads {
 
   /** Undefined until it has been read once on this phone. */
   cached<Name extends ResourceName>(name: Name): Resources[Name] | undefined {
-    const options = this.client.defaultQueryOptions(this.options(name));
-    return this.client.getQueryCache().build(this.client, options).state.data;
+    return this.query(name).state.data;
   }
 
   /** Only a list's first page is stored, which keeps the phone's history short. */
@@ -69,10 +72,8 @@ export class Reads {
 
   /** Never rejects: what cannot be read stays as it was. */
   async refresh(names: readonly ResourceName[], { evenIfFresh = true } = {}): Promise<void> {
-    const staleTime = evenIfFresh ? 0 : FRESH_FOR_MS;
-    await Promise.all(
-      names.map((name) => this.client.prefetchQuery({ ...this.options(name), staleTime })),
-    );
+    const wanted = names.filter((name) => evenIfFresh || !this.isFresh(name));
+    await Promise.allSettled(wanted.map((name) => this.query(name).fetch()));
     if (!evenIfFresh) return;
     const cache = this.client.getQueryCache();
     const olderPages = names.flatMap((name) => cache.findAll({ queryKey: [name, "older"] }));
@@ -96,6 +97,17 @@ export class Reads {
   close(): void {
     this.closed = true;
     this.client.clear();
+  }
+
+  private query<Name extends ResourceName>(
+    name: Name,
+  ): Query<Resources[Name]> {
+    const options = this.client.defaultQueryOptions(this.options(name));
+    return this.client.getQueryCache().build(this.client, options);
+  }
+
+  private isFresh(name: ResourceName): boolean {
+    return Math.abs(this.ports.clock.now() - (this.readAt.get(name) ?? Infinity)) < FRESH_FOR_MS;
   }
 
   private async fetch<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {

@@ -5,6 +5,11 @@ import { balanceAfter, newestFirst, vehicleAfter } from "./overlay";
 import type { Reads } from "./reads";
 import { listOf, RESOURCES, type AnyRecord, type ResourceName, type Resources } from "./resources";
 
+/** The active shift leads its page, as it does the server's, however wrong the clock was at its start. */
+function isActive(record: AnyRecord): boolean {
+  return "status" in record && record.status === "active";
+}
+
 /**
  * Puts the server's copy of a sent record into the cached reads, so that the screens stay right
  * if the signal goes before they can be read again. Returns the reads that it touched.
@@ -16,7 +21,10 @@ export async function receive(
 ): Promise<ResourceName[]> {
   const list = listOf(entry);
   if (list === undefined) {
-    await reads.amend("driver", () => driverSchema.safeParse(copy).data);
+    const driver = driverSchema.parse(copy);
+    // Only what this entry set: the rest may be older than a reply that overtook this one.
+    const set = Object.entries(driver).filter(([field]) => field in (entry.payload as object));
+    await reads.amend("driver", (cached = driver) => ({ ...cached, ...Object.fromEntries(set) }));
     return ["driver", "offers"];
   }
   const received = RESOURCES[list].schema.safeParse(copy === null ? [] : [copy]).data;
@@ -26,8 +34,8 @@ export async function receive(
   await reads.amend(list, (cached: readonly AnyRecord[] = []) => {
     const others = cached.filter(({ id }) => id !== entry.entityId);
     return [...received, ...others]
-      .sort(newestFirst)
-      .slice(0, DEFAULT_PAGE_SIZE) as Resources[typeof list];
+      .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || newestFirst(a, b))
+      .slice(0, Math.max(DEFAULT_PAGE_SIZE, cached.length)) as Resources[typeof list];
   });
   if (record && "startAt" in record) {
     await reads.amend("vehicle", (vehicle) => vehicle && vehicleAfter(vehicle, record));

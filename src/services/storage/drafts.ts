@@ -29,7 +29,7 @@ export class Drafts {
     }
     this.interruptedCapture = shelf.read(CAPTURE_KEY, captureSchema);
     // The system offers the photo once, so a later launch must not return to that form.
-    if (this.interruptedCapture) void this.forget(CAPTURE_KEY);
+    if (this.interruptedCapture) void shelf.release([CAPTURE_KEY]);
   }
 
   get(form: string): Draft | undefined {
@@ -43,7 +43,11 @@ export class Drafts {
 
   async clear(form: string): Promise<void> {
     this.drafts.delete(form);
-    await this.forget(DRAFT_PREFIX + form);
+    await this.shelf.release([DRAFT_PREFIX + form]);
+  }
+
+  clearWhere(isSpent: (draft: Draft) => boolean): void {
+    for (const [form, draft] of this.drafts) if (draft && isSpent(draft)) void this.clear(form);
   }
 
   beginCapture(capture: Capture): Promise<void> {
@@ -52,11 +56,6 @@ export class Drafts {
 
   async endCapture(): Promise<void> {
     this.interruptedCapture = undefined;
-    await this.forget(CAPTURE_KEY);
-  }
-
-  /** A draft left behind is recognised as stale, so a failure here loses nothing. */
-  private async forget(key: string): Promise<void> {
-    await this.shelf.remove(key).catch(() => undefined);
+    await this.shelf.release([CAPTURE_KEY]);
   }
 }
