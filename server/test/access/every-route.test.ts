@@ -19,7 +19,7 @@ function collectRoutes(message: unknown) {
 subscribe("fastify.initialization", collectRoutes);
 afterAll(() => void unsubscribe("fastify.initialization", collectRoutes));
 
-const operatorKey = "the operator's key, for these tests alone";
+const operatorKey = "an-operator-key-for-these-tests-alone";
 const server = testServer({ operatorKey });
 
 async function adminOf({ companyId }: TestDriver) {

@@ -14,7 +14,7 @@ import type { Sms } from "../../src/platform/sms-sender";
 import { Client, DriverClient } from "./client";
 import { createPostgresDatabase } from "./databases";
 
-const CLI = fileURLToPath(new URL("../../dist/cli.mjs", import.meta.url));
+export const CLI = fileURLToPath(new URL("../../dist/cli.mjs", import.meta.url));
 
 /** The built `driver-shifts serve` as a process of its own, with its own data and SMS gateway. */
 export class Deployment {
