@@ -240,11 +240,9 @@ test("acceptance 11: switching to Urdu turns the app right-to-left", async ({
   await phone.sees(phone.words.sync.allSent);
   await page.reload();
   await phone.sees(phone.words.home.notStarted);
-  await server.call("PUT", "/stand-in/clock", { offsetMs: 60_000 });
+  await server.passMinutes(1);
   await server.call("POST", "/auth/otp/request", { phone: number });
-  expect(
-    (await server.call("GET", `/stand-in/sms?phone=${encodeURIComponent(number)}`)).text,
-  ).toContain("کوڈ");
+  expect((await server.lastSms(number)).text).toContain("کوڈ");
 });
 
 test("acceptance 12: with consent off, no offers are listed or asked for", async ({

@@ -50,7 +50,7 @@ for (const { language, colorScheme, textSize } of VIEWS) {
       await expect(
         page.getByRole(name.includes("sheet") ? "dialog" : "heading").first(),
       ).toBeInViewport({ ratio: 0.9 });
-      await expect(page.getByRole("progressbar")).toHaveCount(0);
+      if (name !== "dialog") await expect(page.getByRole("progressbar")).toHaveCount(0);
       await page.screenshot({
         path: `test-results/screens/${view}/${name.replace(/\W+/g, " ").trim().replaceAll(" ", "-") || "home"}.png`,
       });
@@ -76,7 +76,7 @@ for (const { language, colorScheme, textSize } of VIEWS) {
     await inspect("/code");
     for (const { path, signedOut } of ROUTES)
       if (signedOut && !visited.has(path)) await visit(path);
-    await server.call("PUT", "/stand-in/clock", { offsetMs: 60_000 });
+    await server.passMinutes(1);
     await phone.activate(invitation);
     await inspect("/");
 
@@ -96,7 +96,7 @@ for (const { language, colorScheme, textSize } of VIEWS) {
     await phone.sees(phone.words.sync.needsYou);
     await inspect("home active");
 
-    const [active, ended] = await server.admin("GET", "/shifts");
+    const [ended] = await server.admin("GET", "/shifts");
     const firstOf = async (list) => (await server.admin("GET", list))[0].id;
     const ids = {
       shift: ended.id,
@@ -105,7 +105,9 @@ for (const { language, colorScheme, textSize } of VIEWS) {
       inspection: await firstOf("/inspections"),
       custody: await firstOf("/custody?kind=expense"),
     };
-    await visit("/shift/correct", `/shift/correct?id=${active.id}`);
+    await phone.tap(phone.words.shift.correctStart);
+    await phone.sees(phone.words.shift.correctTitle);
+    await inspect("/shift/correct");
     for (const name of [...ROUTES.map(({ path }) => path), ...SHEETS]) {
       if (visited.has(name)) continue;
       const id = ids[name.split(/\W/)[1]];

@@ -79,10 +79,14 @@ export class Phone {
     await this.tap(signIn.sendCode);
   }
 
+  async enterCode(phone: string) {
+    await this.field(this.words.signIn.code).waitFor();
+    await this.field(this.words.signIn.code).fill(await this.server.otp(phone));
+  }
+
   async signIn(who: { code?: string; phone: string }) {
     await this.requestCode(who);
-    await this.field(this.words.signIn.code).waitFor();
-    await this.field(this.words.signIn.code).fill(await this.server.otp(who.phone));
+    await this.enterCode(who.phone);
     await this.sees(this.words.home.recentShifts);
   }
 
@@ -135,6 +139,18 @@ export class Phone {
     if (receipt) await this.photograph(await slipPicture());
     await this.tap(action.save);
     await expect(this.page.getByRole("dialog")).toHaveCount(0);
+  }
+
+  /** Wipes all that the app stored, and opens it at signing in. */
+  async reinstall() {
+    await this.page.goto("about:blank");
+    const browser = await this.page.context().newCDPSession(this.page);
+    await browser.send("Storage.clearDataForOrigin", {
+      origin: this.server.url,
+      storageTypes: "all",
+    });
+    this.words = TRANSLATIONS.en();
+    await this.open("/sign-in");
   }
 
   async setOffline(offline: boolean) {

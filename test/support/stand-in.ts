@@ -85,10 +85,29 @@ export class StandIn {
     return this.call(method, `/admin${path}`, body, this.adminKey);
   }
 
+  async decideNewest(list: string, status: string): Promise<void> {
+    const [newest] = await this.admin<[{ id: string; version: number }]>("GET", list);
+    await this.admin("POST", `${list}/${newest.id}/decision`, { status, version: newest.version });
+  }
+
+  async photo(photoId: string): Promise<Buffer> {
+    const headers = { authorization: `Bearer ${this.adminKey}` };
+    return Buffer.from(
+      await (await fetch(`${this.url}/admin/photos/${photoId}`, { headers })).arrayBuffer(),
+    );
+  }
+
+  lastSms(phone: string): Promise<{ otp: string; text: string }> {
+    return this.call("GET", `/stand-in/sms?phone=${encodeURIComponent(phone)}`);
+  }
+
   async otp(phone: string): Promise<string> {
-    return (
-      await this.call<{ otp: string }>("GET", `/stand-in/sms?phone=${encodeURIComponent(phone)}`)
-    ).otp;
+    return (await this.lastSms(phone)).otp;
+  }
+
+  /** Puts the server's clock this far ahead, such as past the wait between two codes. */
+  passMinutes(minutes: number): Promise<unknown> {
+    return this.call("PUT", "/stand-in/clock", { offsetMs: minutes * 60_000 });
   }
 
   fault(fault: object): Promise<unknown> {

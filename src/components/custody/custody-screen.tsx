@@ -4,6 +4,7 @@ import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { openSheet, RecordSheet } from "@/components/form/record-sheet";
 import { StatusPill, SyncPill } from "@/components/sync/pills";
+import { SyncTrouble } from "@/components/sync/sync-row";
 import { Button } from "@/components/ui/button";
 import { Wrap } from "@/components/ui/card";
 import { Choice } from "@/components/ui/choice";
@@ -86,6 +87,7 @@ export function CustodyScreen(): ReactElement {
         refresh={useRefresh(READS)}
         header={
           <>
+            <SyncTrouble />
             <BalanceCard />
             <Choice
               label={t("custody.show")}

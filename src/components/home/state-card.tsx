@@ -7,6 +7,7 @@ import { CorrectStartButton } from "@/components/shift/correct-screen";
 import { durationText, hoursText } from "@/components/shift/shift-words";
 import { ZoneResult } from "@/components/shift/zone-result";
 import { Card, Rule } from "@/components/ui/card";
+import { Remark } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { VehicleSummary } from "@/components/vehicle/vehicle-summary";
 import { useClock } from "@/hooks/use-clock";
@@ -69,6 +70,9 @@ export function StateCard({
       {shift && <CorrectStartButton shift={shift} />}
       <Rule />
       <VehicleSummary vehicle={vehicle} />
+      {state.name === "active" && state.shift.vehicleId !== vehicle?.id && (
+        <Remark text={t("home.otherVehicle")} />
+      )}
     </Card>
   );
 }

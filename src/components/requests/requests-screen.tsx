@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { EditActions } from "@/components/form/edit-actions";
 import { openSheet, RecordSheet } from "@/components/form/record-sheet";
 import { CompanyNote, StatusPill, SyncPill } from "@/components/sync/pills";
+import { SyncTrouble } from "@/components/sync/sync-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Empty } from "@/components/ui/empty-state";
@@ -58,6 +59,7 @@ export function RequestsScreen(): ReactElement {
       <ListScreen
         title={t("request.title")}
         refresh={useRefresh(READS)}
+        header={<SyncTrouble />}
         list={list}
         keyOf={({ record }) => record.id}
         renderItem={(shown) => <RequestCard {...shown} />}

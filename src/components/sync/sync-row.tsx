@@ -26,3 +26,8 @@ export function SyncRow({ opensOutbox = false }: { opensOutbox?: boolean }): Rea
     </Row>
   );
 }
+
+/** Tells of a failed or refused entry where the driver is looking at the records themselves. */
+export function SyncTrouble(): ReactElement | null {
+  return useSyncStatus().needsDriver ? <SyncRow opensOutbox /> : null;
+}

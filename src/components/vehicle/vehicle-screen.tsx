@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { SyncTrouble } from "@/components/sync/sync-row";
 import { Button } from "@/components/ui/button";
 import { Card, Section, Wrap } from "@/components/ui/card";
 import { Choice } from "@/components/ui/choice";
@@ -29,6 +30,7 @@ export function VehicleScreen(): ReactElement {
       refresh={useRefresh(READS)}
       header={
         <>
+          <SyncTrouble />
           {vehicle !== undefined && (
             <Card hero>
               <VehicleSummary vehicle={vehicle} />

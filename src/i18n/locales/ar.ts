@@ -81,6 +81,7 @@ export const ar: Translation = {
     activeSince: "جارية منذ {{at, time}}",
     closed: "انتهت",
     elapsed: "حتى الآن",
+    otherVehicle: "تبقى هذه الوردية على المركبة التي بدأت بها.",
     todayKm: "كم اليوم",
     todayCash: "النقد، د.ك.",
     alerts: "التنبيهات",

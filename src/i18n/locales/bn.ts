@@ -81,6 +81,7 @@ export const bn: Translation = {
     activeSince: "{{at, time}} থেকে চলছে",
     closed: "শেষ হয়েছে",
     elapsed: "ঘণ্টা হলো",
+    otherVehicle: "এই শিফট যে গাড়িতে শুরু হয়েছিল সেটিতেই থাকবে।",
     todayKm: "আজকের কিমি",
     todayCash: "নগদ, দিনার",
     alerts: "সতর্কতা",

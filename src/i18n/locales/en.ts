@@ -79,6 +79,7 @@ export const en = {
     activeSince: "Active since {{at, time}}",
     closed: "Closed",
     elapsed: "hours so far",
+    otherVehicle: "This shift stays with the vehicle that it started in.",
     todayKm: "Km today",
     todayCash: "Cash, KWD",
     alerts: "Alerts",

@@ -81,6 +81,7 @@ export const hi: Translation = {
     activeSince: "{{at, time}} से चालू",
     closed: "खत्म हो गई",
     elapsed: "घंटे अब तक",
+    otherVehicle: "यह शिफ़्ट उसी गाड़ी की रहेगी जिसमें शुरू हुई थी।",
     todayKm: "आज के किमी",
     todayCash: "नकद, दीनार",
     alerts: "अलर्ट",

@@ -81,6 +81,7 @@ export const ur: Translation = {
     activeSince: "{{at, time}} سے جاری",
     closed: "ختم ہو گئی",
     elapsed: "گھنٹے اب تک",
+    otherVehicle: "یہ شفٹ اسی گاڑی کی رہے گی جس میں شروع ہوئی تھی۔",
     todayKm: "آج کے کلومیٹر",
     todayCash: "نقد، دینار",
     alerts: "ضروری اطلاعات",
