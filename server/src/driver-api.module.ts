@@ -3,6 +3,7 @@ import { CareerController } from "./career/career.controller";
 import { DocumentsModule } from "./documents/documents.module";
 import { DriverController } from "./driver/driver.controller";
 import { FleetController } from "./fleet/fleet.controller";
+import { ZoneCache } from "./fleet/zone-cache";
 import { MediaController } from "./media/media.controller";
 import { PhotosService } from "./media/photos.service";
 import { RecordsController } from "./records/records.controller";
@@ -22,6 +23,6 @@ import { SyncService } from "./sync/sync.service";
     RecordsController,
     SyncController,
   ],
-  providers: [PhotosService, SyncService],
+  providers: [PhotosService, SyncService, ZoneCache],
 })
 export class DriverApiModule {}

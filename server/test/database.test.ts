@@ -52,6 +52,24 @@ describe.runIf(POSTGRES_URL)("on PostgreSQL, given TEST_DATABASE_URL", () => {
     for (const database of await openInstances(4)) expect(await database.$count(companies)).toBe(0);
   });
 
+  test("times read back rightly whatever the database's own zone and date style", async () => {
+    const { url, drop } = await createPostgresDatabase(POSTGRES_URL!);
+    onTestFinished(drop);
+    const first = await openDatabase({ url });
+    for (const setting of ["timezone = 'Asia/Kuwait'", "datestyle = 'SQL, DMY'"]) {
+      await first.database.execute(
+        `alter database ${new URL(url).pathname.slice(1)} set ${setting}`,
+      );
+    }
+    await first.close();
+
+    const { database, close } = await openDatabase({ url });
+    onTestFinished(close);
+    // Kuwait's offset had seconds in it then.
+    const company = { name: "Old", createdAt: new Date("1930-10-05T15:30:00Z") };
+    expect(await database.insert(companies).values(company).returning()).toMatchObject([company]);
+  });
+
   test("a connection that is cut inside a transaction fails only that transaction", async () => {
     const [database] = await openInstances(1);
     const cut = database.transaction((transaction) =>

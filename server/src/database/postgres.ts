@@ -21,7 +21,12 @@ async function migrateAlone(config: ClientConfig): Promise<void> {
 }
 
 export async function openPostgres(url: string, logger?: Logger): Promise<OpenDatabase> {
-  const config = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // Days and times come back as text, which other settings would spell in ways that are misread.
+    options: "-c TimeZone=UTC -c DateStyle=ISO",
+  };
   await migrateAlone(config);
   const pool = new Pool(config);
   // Unheard, a dropped connection would end the process. The pool hears only for idle ones.

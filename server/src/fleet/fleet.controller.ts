@@ -6,8 +6,8 @@ import {
   type MaintenanceRule,
   type Vehicle,
 } from "@driver-shifts/domain/wire/vehicle";
-import { zoneSchema, type Zone } from "@driver-shifts/domain/wire/zone";
-import { Controller, Get } from "@nestjs/common";
+import { zoneSchema } from "@driver-shifts/domain/wire/zone";
+import { Controller, Get, Header } from "@nestjs/common";
 import { eq, getTableColumns } from "drizzle-orm";
 import { Database } from "../database/database";
 import {
@@ -19,16 +19,20 @@ import {
 import { toMaintenanceRule, toVehicle } from "../database/to-wire";
 import { CurrentDriver, type SignedInDriver } from "../http/access";
 import { Answers } from "../http/openapi";
-import { readZones } from "./zones";
+import { ZoneCache } from "./zone-cache";
 
 @Controller()
 export class FleetController {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly zoneCache: ZoneCache,
+  ) {}
 
   @Get("zones")
   @Answers(zoneSchema.array(), "The company's zones, in the order that they are checked")
-  zones(@CurrentDriver() { companyId }: SignedInDriver): Promise<Zone[]> {
-    return readZones(this.database, companyId);
+  @Header("content-type", "application/json; charset=utf-8")
+  async zones(@CurrentDriver() { companyId }: SignedInDriver): Promise<Buffer> {
+    return (await this.zoneCache.current(companyId, this.database)).json;
   }
 
   @Get("vehicle")

@@ -1,8 +1,11 @@
 import { MAX_ZONE_VERTICES } from "@driver-shifts/domain/limits";
 import type { Zone } from "@driver-shifts/domain/wire/zone";
 import { checkZones, polygonsOf, type Point, type ZoneAnswer } from "@driver-shifts/domain/zones";
+import { Injectable } from "@nestjs/common";
+import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
-import type { Database } from "../database/database";
+import { onlyRow, type Database } from "../database/database";
+import { companies } from "../database/schema/people";
 import { readZones } from "./zones";
 
 export type ZoneCheck = (point: Point) => ZoneAnswer;
@@ -33,23 +36,32 @@ function checkFor(zones: Zone[]): ZoneCheck {
 interface KeptZones {
   zonesRevision: string;
   checkZones: ZoneCheck;
+  json: Buffer;
 }
 
-/** Spares each shift from reading and parsing every polygon. */
+/** Spares each request from reading and parsing every polygon. */
+@Injectable()
 export class ZoneCache {
-  private readonly byCompany = new LRUCache<string, KeptZones>({ maxSize: 50 * MAX_ZONE_VERTICES });
+  private readonly byCompany = new LRUCache<string, KeptZones>({ maxSize: 20 * MAX_ZONE_VERTICES });
 
   /** May be out of date, so whoever uses it has the database confirm the revision. */
   lastSeen(companyId: string): KeptZones | undefined {
     return this.byCompany.get(companyId);
   }
 
-  async at(zonesRevision: string, companyId: string, database: Database): Promise<ZoneCheck> {
+  async current(companyId: string, database: Database): Promise<KeptZones> {
+    const { zonesRevision } = onlyRow(
+      await database.select().from(companies).where(eq(companies.id, companyId)),
+    );
     const seen = this.lastSeen(companyId);
-    if (seen?.zonesRevision === zonesRevision) return seen.checkZones;
+    if (seen?.zonesRevision === zonesRevision) return seen;
     const zones = await readZones(database, companyId);
-    const fresh = { zonesRevision, checkZones: checkFor(zones) };
+    const fresh = {
+      zonesRevision,
+      checkZones: checkFor(zones),
+      json: Buffer.from(JSON.stringify(zones)),
+    };
     this.byCompany.set(companyId, fresh, { size: 1 + zones.flatMap(verticesOf).length });
-    return fresh.checkZones;
+    return fresh;
   }
 }

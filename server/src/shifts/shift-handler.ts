@@ -3,10 +3,9 @@ import { shiftPayloadSchema, type ShiftPayload } from "@driver-shifts/domain/wir
 import { eq } from "drizzle-orm";
 import { onlyRow, type Database } from "../database/database";
 import { vehicles } from "../database/schema/fleet";
-import { companies } from "../database/schema/people";
 import { shifts } from "../database/schema/shifts";
 import { toShift } from "../database/to-wire";
-import { ZoneCache } from "../fleet/zone-cache";
+import type { ZoneCache } from "../fleet/zone-cache";
 import { findOwn } from "../sync/find-own";
 import type { Change, Needs, RecordHandler, Write } from "../sync/record-handler";
 import { settleOverlaps } from "./overlaps";
@@ -17,11 +16,13 @@ import { started, withEnd, type ShiftRow, type Surroundings } from "./shift-rows
 export class ShiftHandler implements RecordHandler<ShiftPayload, ShiftRow> {
   readonly schema = shiftPayloadSchema;
   readonly toWire = toShift;
-  private readonly zones = new ZoneCache();
   readonly createQuickly: QuickStart;
 
-  constructor(database: Database) {
-    this.createQuickly = prepareQuickStart(database, this.zones);
+  constructor(
+    database: Database,
+    private readonly zones: ZoneCache,
+  ) {
+    this.createQuickly = prepareQuickStart(database, zones);
   }
 
   /** A shift that began within the employment may end after it. */
@@ -56,14 +57,13 @@ export class ShiftHandler implements RecordHandler<ShiftPayload, ShiftRow> {
   }
 
   private async lockSurroundings(transaction: Database, vehicleId: string): Promise<Surroundings> {
-    const { vehicleKm, company } = await transaction
-      .select({ vehicleKm: vehicles.currentOdometerKm, company: companies })
+    const { companyId, currentOdometerKm: vehicleKm } = await transaction
+      .select()
       .from(vehicles)
-      .innerJoin(companies, eq(companies.id, vehicles.companyId))
       .where(eq(vehicles.id, vehicleId))
-      .for("no key update", { of: vehicles })
+      .for("no key update")
       .then(onlyRow);
-    const checkZones = await this.zones.at(company.zonesRevision, company.id, transaction);
+    const { checkZones } = await this.zones.current(companyId, transaction);
     return { vehicleKm, checkZones };
   }
 

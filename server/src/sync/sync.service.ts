@@ -3,6 +3,7 @@ import { Injectable } from "@nestjs/common";
 import type { z } from "zod";
 import { offerHandler } from "../career/offer-handler";
 import { Database } from "../database/database";
+import { ZoneCache } from "../fleet/zone-cache";
 import { ApiError, refusal } from "../http/api-error";
 import { invalidInput } from "../http/validation";
 import { EditableHandler } from "../records/editable-handler";
@@ -64,9 +65,12 @@ function decide(
 export class SyncService {
   private readonly handlers: Record<SyncEntity, Handler>;
 
-  constructor(private readonly database: Database) {
+  constructor(
+    private readonly database: Database,
+    zones: ZoneCache,
+  ) {
     this.handlers = {
-      shift: new ShiftHandler(database),
+      shift: new ShiftHandler(database, zones),
       custodyItem: new EditableHandler(database, CUSTODY_ITEMS),
       inspection: new ReportHandler(database, INSPECTIONS),
       faultReport: new EditableHandler(database, FAULT_REPORTS),
