@@ -1,0 +1,5 @@
+import { Module } from "@nestjs/common";
+import { ErasureService } from "./erasure.service";
+
+@Module({ providers: [ErasureService] })
+export class ErasureModule {}
