@@ -36,9 +36,10 @@ export class Outbox {
   /** Resolves once the change is on disk. Saving a record that was refused corrects it, in its old place. */
   async add({ supersedes = false, ...change }: Change): Promise<void> {
     const earlier = this.entries.filter((entry) => isSameRecord(entry, change));
-    const isCorrection = earlier.some(({ state }) => state === "refused");
+    const refusedAt = earlier.findIndex(({ state }) => state === "refused");
     // The first may be on its way. It has to be seen through, or it could arrive last and win.
-    const replaced = isCorrection ? earlier : supersedes ? earlier.slice(1) : [];
+    const superseded = supersedes ? earlier.slice(1) : [];
+    const replaced = refusedAt < 0 ? superseded : earlier.slice(refusedAt);
     const [first] = replaced;
     const entry: OutboxEntry = {
       ...change,

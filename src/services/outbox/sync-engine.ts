@@ -95,11 +95,14 @@ export class SyncEngine {
   }
 
   private startLane(lane: string): void {
-    const finished = this.drain(lane).finally(() => {
-      this.lanes.delete(lane);
-      this.setTimer();
-      if (this.lanes.size === 0 && !this.stopped) this.listener.idle();
-    });
+    const finished = this.drain(lane)
+      // Whatever broke, the entry is still there, and must not be sent again in a tight loop.
+      .catch(() => void (this.deferred = true))
+      .then(() => {
+        this.lanes.delete(lane);
+        this.setTimer();
+        if (this.lanes.size === 0 && !this.stopped) this.listener.idle();
+      });
     this.lanes.set(lane, finished);
   }
 

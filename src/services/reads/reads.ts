@@ -99,9 +99,7 @@ export class Reads {
     this.client.clear();
   }
 
-  private query<Name extends ResourceName>(
-    name: Name,
-  ): Query<Resources[Name]> {
+  private query<Name extends ResourceName>(name: Name): Query<Resources[Name]> {
     const options = this.client.defaultQueryOptions(this.options(name));
     return this.client.getQueryCache().build(this.client, options);
   }

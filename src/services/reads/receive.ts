@@ -21,7 +21,8 @@ export async function receive(
 ): Promise<ResourceName[]> {
   const list = listOf(entry);
   if (list === undefined) {
-    const driver = driverSchema.parse(copy);
+    const driver = driverSchema.safeParse(copy).data;
+    if (!driver) return ["driver"];
     // Only what this entry set: the rest may be older than a reply that overtook this one.
     const set = Object.entries(driver).filter(([field]) => field in (entry.payload as object));
     await reads.amend("driver", (cached = driver) => ({ ...cached, ...Object.fromEntries(set) }));
