@@ -24,7 +24,7 @@ const STEPS = {
   server: {
     inputs: [...SHARED, "server/src", "server/rolldown.config.ts"],
     output: "server/dist/cli.mjs",
-    command: "npx --no -- rolldown --config server/rolldown.config.ts --log-level warn",
+    command: "npx --no -- rolldown --config server/rolldown.config.ts --silent",
   },
   web: {
     inputs: [

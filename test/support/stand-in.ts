@@ -56,6 +56,10 @@ export class StandIn {
     return halt(this.child);
   }
 
+  [Symbol.asyncDispose](): Promise<void> {
+    return this.stop();
+  }
+
   async call<Body>(method: string, path: string, body?: unknown, token?: string): Promise<Body> {
     const response = await fetch(this.url + path, {
       method,
