@@ -2,7 +2,10 @@ import { expect, test } from "./support/fixtures";
 
 const NOT_VALID = "Invitation not valid — contact your company";
 
-test("a wrong or expired invitation, and no network, each say so and keep the form", async ({ phone, server }) => {
+test("a wrong or expired invitation, and no network, each say so and keep the form", async ({
+  phone,
+  server,
+}) => {
   const [invitation] = (await server.reset()).invitations;
   await phone.open();
   await phone.tap("Send code");
@@ -21,13 +24,19 @@ test("a wrong or expired invitation, and no network, each say so and keep the fo
   await expect(phone.field("Invitation code")).toHaveValue(invitation.code);
 });
 
-test("a code can be mistyped, sent again after the countdown, and pasted as a whole message", async ({ phone, server, page }) => {
+test("a code can be mistyped, sent again after the countdown, and pasted as a whole message", async ({
+  phone,
+  server,
+  page,
+}) => {
   const [{ code, phone: number }] = (await server.reset()).invitations;
   await page.clock.install();
   await phone.open();
   await phone.requestCode({ code: ` ${code.toLowerCase()} `, phone: "٥٠٠٠ ١٢٣٤" });
   await expect(phone.button(/^New code in \d+ s$/)).toBeDisabled();
-  await phone.field("One-time code").fill((await server.otp(number)) === "000000" ? "111111" : "000000");
+  await phone
+    .field("One-time code")
+    .fill((await server.otp(number)) === "000000" ? "111111" : "000000");
   await phone.sees("Wrong code. Check the SMS and try again.");
 
   await server.passMinutes(1);

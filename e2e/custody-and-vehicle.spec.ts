@@ -2,10 +2,24 @@ import { randomUUID } from "node:crypto";
 import { odometerPicture } from "../test/support/camera-pictures";
 import { expect, test } from "./support/fixtures";
 
-test("the balance is cash issued, less cash returned and approved expenses, with pending ones beside it", async ({ phone, hire, server }) => {
+test("the balance is cash issued, less cash returned and approved expenses, with pending ones beside it", async ({
+  phone,
+  hire,
+  server,
+}) => {
   const { driverId } = await hire();
-  await server.admin("POST", "/cash", { id: randomUUID(), driverId, direction: "issued", amountKwd: "50.000" });
-  await server.admin("POST", "/cash", { id: randomUUID(), driverId, direction: "returned", amountKwd: "10.000" });
+  await server.admin("POST", "/cash", {
+    id: randomUUID(),
+    driverId,
+    direction: "issued",
+    amountKwd: "50.000",
+  });
+  await server.admin("POST", "/cash", {
+    id: randomUUID(),
+    driverId,
+    direction: "returned",
+    amountKwd: "10.000",
+  });
   await phone.tab("Custody");
   await phone.addExpense("1.005");
   await phone.sees("Sent");
@@ -46,10 +60,16 @@ test("a supply is checked, added, edited and deleted offline", async ({ phone, h
   await phone.setOffline(false);
   await phone.tab("Home");
   await phone.sees("Everything is sent");
-  expect(await server.admin("GET", "/custody")).toMatchObject([{ itemName: "Delivery bag", quantity: 3 }]);
+  expect(await server.admin("GET", "/custody")).toMatchObject([
+    { itemName: "Delivery bag", quantity: 3 },
+  ]);
 });
 
-test("an approval made while the phone was offline wins over its edit, and the driver is told", async ({ phone, hire, server }) => {
+test("an approval made while the phone was offline wins over its edit, and the driver is told", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire();
   await phone.tab("Custody");
   await phone.addExpense("2");
@@ -80,13 +100,21 @@ test("a receipt opens full size on a new phone", async ({ phone, hire, server, p
   await phone.tab("Custody");
   await phone.tap(/^Fuel/);
   await phone.tap("Receipt photo");
-  await expect(page.getByRole("img", { name: "Photo", exact: true })).toHaveJSProperty("naturalWidth", 800);
+  await expect(page.getByRole("img", { name: "Photo", exact: true })).toHaveJSProperty(
+    "naturalWidth",
+    800,
+  );
 });
 
 test("a long list brings older pages as it scrolls", async ({ phone, hire, server, page }) => {
   const { driverId } = await hire();
   for (let dinars = 1; dinars <= 110; dinars += 1) {
-    await server.admin("POST", "/cash", { id: randomUUID(), driverId, direction: "issued", amountKwd: `${dinars}.000` });
+    await server.admin("POST", "/cash", {
+      id: randomUUID(),
+      driverId,
+      direction: "issued",
+      amountKwd: `${dinars}.000`,
+    });
   }
   await phone.tab("Custody");
   await phone.choose("Cash");
@@ -105,11 +133,19 @@ test("with no vehicle, Home and Vehicle say so and offer no start", async ({ pho
   await phone.sees("No faults reported", "No vehicle assigned");
 });
 
-test("a change of vehicle leaves the active shift with the old one", async ({ phone, hire, server }) => {
+test("a change of vehicle leaves the active shift with the old one", async ({
+  phone,
+  hire,
+  server,
+}) => {
   const { driverId, vehicleId } = await hire();
   await phone.startShift("12000");
   await phone.sees("Everything is sent");
-  const van = await server.admin("POST", "/vehicles", { plate: "9-777", type: "van", currentOdometerKm: 80_000 });
+  const van = await server.admin("POST", "/vehicles", {
+    plate: "9-777",
+    type: "van",
+    currentOdometerKm: 80_000,
+  });
   await server.admin("PATCH", `/drivers/${driverId}`, { vehicleId: van.id });
   await phone.tap("Refresh");
   await phone.sees("9-777", "This shift stays with the vehicle that it started in.");
@@ -118,17 +154,26 @@ test("a change of vehicle leaves the active shift with the old one", async ({ ph
   expect(await server.admin("GET", "/shifts")).toMatchObject([{ vehicleId, flags: [] }]);
 });
 
-test("an inspection follows the vehicle's type, joins the shift, and a failed item offers a fault report", async ({ phone, hire, server, page }) => {
+test("an inspection follows the vehicle's type, joins the shift, and a failed item offers a fault report", async ({
+  phone,
+  hire,
+  server,
+  page,
+}) => {
   await hire({ vehicleType: "motorbike" });
   await phone.startShift();
   await phone.tab("Vehicle");
   await phone.tap("New inspection");
   await expect(page.getByRole("radiogroup")).toHaveCount(10);
   await expect(page.getByRole("radio", { checked: true })).toHaveCount(0);
-  for (const pass of (await page.getByRole("radio", { name: "Pass" }).all()).slice(0, 9)) await pass.click();
+  for (const pass of (await page.getByRole("radio", { name: "Pass" }).all()).slice(0, 9))
+    await pass.click();
   await phone.tap("Save");
   await expect(phone.text("This is needed")).toHaveCount(1);
-  await page.getByRole("radiogroup", { name: "Helmet" }).getByRole("radio", { name: "Fail" }).click();
+  await page
+    .getByRole("radiogroup", { name: "Helmet" })
+    .getByRole("radio", { name: "Fail" })
+    .click();
   await phone.photograph(await odometerPicture(1), phone.button("Add photo").last());
   await phone.tap("Save");
 
@@ -138,18 +183,31 @@ test("an inspection follows the vehicle's type, joins the shift, and a failed it
   const [shift] = await server.admin("GET", "/shifts");
   const [inspection] = await server.admin("GET", "/inspections");
   expect(inspection.shiftId).toBe(shift.id);
-  expect(inspection.items.at(-1)).toEqual({ code: "helmet", ok: false, photoId: expect.any(String) });
+  expect(inspection.items.at(-1)).toEqual({
+    code: "helmet",
+    ok: false,
+    photoId: expect.any(String),
+  });
 });
 
-test("a fault with several photos can be edited while Open, and not once in repair", async ({ phone, hire, server }) => {
+test("a fault with several photos can be edited while Open, and not once in repair", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire();
-  await server.admin("PUT", "/maintenance-rules", { vehicleType: "car", task: "Gearbox oil", everyDays: 90 });
+  await server.admin("PUT", "/maintenance-rules", {
+    vehicleType: "car",
+    task: "Gearbox oil",
+    everyDays: 90,
+  });
   await phone.tab("Vehicle");
   await phone.sees("Gearbox oil", "No record of when this was last done");
   await phone.tap("Report a fault");
   await phone.field("What is wrong?").fill("x".repeat(2001));
   await phone.choose("High");
-  for (const picture of [1, 2, 3]) await phone.photograph(await odometerPicture(picture), phone.button("Add photo"));
+  for (const picture of [1, 2, 3])
+    await phone.photograph(await odometerPicture(picture), phone.button("Add photo"));
   await phone.tap("Save");
   await phone.sees("Too long. The most is 2,000 letters.");
   await phone.field("What is wrong?").fill("<b>Brakes</b> squeal");

@@ -12,7 +12,11 @@ const SHOWN = {
   bn: [/৫\.২৫০/, /১,২০,১৪০/],
 };
 
-test("the theme follows the system live, and a choice holds from the first paint", async ({ phone, hire, page }) => {
+test("the theme follows the system live, and a choice holds from the first paint", async ({
+  phone,
+  hire,
+  page,
+}) => {
   await hire();
   await phone.tab("Profile");
   const screen = page.getByRole("main");
@@ -33,19 +37,33 @@ test("the theme follows the system live, and a choice holds from the first paint
 });
 
 for (const language of LANGUAGES) {
-  test(`the whole shift flow works in ${language}, and stores the same figures`, async ({ phone, server }) => {
+  test(`the whole shift flow works in ${language}, and stores the same figures`, async ({
+    phone,
+    server,
+  }) => {
     const [invitation] = (await server.reset({ odometerKm: 120_000 })).invitations;
     await phone.activate(invitation, language);
     await phone.startShift("१,२०,०००", "٥٫٢٥٠");
     await phone.endShift("۱۲۰۱۴۰", "৩১.০০৫", "١٤");
     await phone.sees(...SHOWN[language], phone.words.sync.allSent);
     expect(await server.admin("GET", "/shifts")).toMatchObject([
-      { startOdometerKm: 120_000, startCashKwd: "5.250", endOdometerKm: 120_140, endCashKwd: "31.005", orderCount: 14 },
+      {
+        startOdometerKm: 120_000,
+        startCashKwd: "5.250",
+        endOdometerKm: 120_140,
+        endCashKwd: "31.005",
+        orderCount: 14,
+      },
     ]);
   });
 }
 
-for (const [locale, language] of [["bn-BD", "bn"], ["ar-KW", "ar"], ["fr-FR", "en"], ["he-IL", "en"]]) {
+for (const [locale, language] of [
+  ["bn-BD", "bn"],
+  ["ar-KW", "ar"],
+  ["fr-FR", "en"],
+  ["he-IL", "en"],
+]) {
   test.describe(() => {
     test.use({ locale });
     test(`a phone set to ${locale} first opens in ${language}`, async ({ phone, page }) => {
@@ -56,7 +74,11 @@ for (const [locale, language] of [["bn-BD", "bn"], ["ar-KW", "ar"], ["fr-FR", "e
   });
 }
 
-test("direction is right after any switches and restarts, and a draft outlives them", async ({ phone, hire, page }) => {
+test("direction is right after any switches and restarts, and a draft outlives them", async ({
+  phone,
+  hire,
+  page,
+}) => {
   await hire();
   await phone.fillStart("12345");
   await phone.tap("Back");
@@ -82,7 +104,12 @@ test("direction is right after any switches and restarts, and a draft outlives t
   await expect(phone.field(phone.words.shift.odometer)).toHaveValue("12345");
 });
 
-test("a new phone gets the driver's language and theme back, and loads only that font", async ({ phone, hire, server, page }) => {
+test("a new phone gets the driver's language and theme back, and loads only that font", async ({
+  phone,
+  hire,
+  server,
+  page,
+}) => {
   const invitation = await hire();
   await phone.tab("Profile");
   await phone.tap("Dark");
@@ -99,7 +126,9 @@ test("a new phone gets the driver's language and theme back, and loads only that
   await expect(page.getByRole("main")).toHaveCSS("background-color", BLACK);
 
   const fonts = new Set();
-  page.on("request", (request) => fonts.add(/\/([A-Za-z]+)_\w+\.\w+\.ttf/.exec(request.url())?.[1]));
+  page.on("request", (request) =>
+    fonts.add(/\/([A-Za-z]+)_\w+\.\w+\.ttf/.exec(request.url())?.[1]),
+  );
   await page.reload();
   await phone.sees(hindi.home.notStarted);
   expect([...fonts].filter(Boolean)).toEqual(["NotoSansDevanagari"]);

@@ -1,6 +1,11 @@
 import { expect, test } from "./support/fixtures";
 
-test("with no answer from the server, the app opens to Home and works several shifts", async ({ phone, hire, server, page }) => {
+test("with no answer from the server, the app opens to Home and works several shifts", async ({
+  phone,
+  hire,
+  server,
+  page,
+}) => {
   await hire();
   await phone.sees("Everything is sent");
   await server.fault({ delayMs: 15_000 });
@@ -20,14 +25,27 @@ test("with no answer from the server, the app opens to Home and works several sh
   await phone.sees("Inside Shuwaikh depot");
 
   await phone.tap(/^3 records waiting to send/);
-  await phone.sees("Shift start", "End-of-day report", "Will be sent when there is a connection", /^Last sync: /);
+  await phone.sees(
+    "Shift start",
+    "End-of-day report",
+    "Will be sent when there is a connection",
+    /^Last sync: /,
+  );
   await expect(page.getByRole("img", { name: "Photo" })).toHaveCount(4);
   await phone.setOffline(false);
   await phone.sees("Everything is sent");
-  expect(await server.admin("GET", "/shifts")).toMatchObject([{ status: "active", flags: [] }, { status: "closed", flags: [] }]);
+  expect(await server.admin("GET", "/shifts")).toMatchObject([
+    { status: "active", flags: [] },
+    { status: "closed", flags: [] },
+  ]);
 });
 
-test("ten failures mark an entry failed, and Retry delivers it", async ({ phone, hire, server, page }) => {
+test("ten failures mark an entry failed, and Retry delivers it", async ({
+  phone,
+  hire,
+  server,
+  page,
+}) => {
   await page.clock.install();
   await hire();
   await server.fault({ path: "/sync", status: 500, times: 10 });
@@ -48,18 +66,26 @@ test("ten failures mark an entry failed, and Retry delivers it", async ({ phone,
 test("a refused shift can be corrected", async ({ phone, hire, server }) => {
   await hire();
   await server.fault({ path: "/sync", status: 422, times: 1 });
+  await phone.setOffline(true);
   await phone.startShift();
   await phone.endShift();
+  await phone.setOffline(false);
   await phone.tap(/Something was not sent/);
   await phone.sees("Not accepted", "Waiting for an earlier record");
   await phone.tap("Correct");
   await phone.field("Cash on hand").fill("6");
   await phone.tap("Save");
-  await expect.poll(() => server.admin("GET", "/shifts")).toMatchObject([{ status: "closed", startCashKwd: "6.000", endOdometerKm: 12140 }]);
+  await expect
+    .poll(() => server.admin("GET", "/shifts"))
+    .toMatchObject([{ status: "closed", startCashKwd: "6.000", endOdometerKm: 12140 }]);
   await phone.sees("Everything is sent");
 });
 
-test("a refused expense can be corrected, or discarded after a confirmation", async ({ phone, hire, server }) => {
+test("a refused expense can be corrected, or discarded after a confirmation", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire();
   await server.fault({ path: "/sync", status: 422, times: 2 });
   await phone.tab("Custody");
@@ -100,7 +126,11 @@ test("a full disk gives an error and keeps the form", async ({ phone, hire, serv
   await phone.sees("Inside Shuwaikh depot", "Everything is sent");
 });
 
-test("a session that ends keeps the queue, which resumes after signing in", async ({ phone, hire, server }) => {
+test("a session that ends keeps the queue, which resumes after signing in", async ({
+  phone,
+  hire,
+  server,
+}) => {
   const invitation = await hire();
   await phone.setOffline(true);
   await phone.startShift();
@@ -113,7 +143,10 @@ test("a session that ends keeps the queue, which resumes after signing in", asyn
   expect(await server.admin("GET", "/shifts")).toHaveLength(1);
 });
 
-test("a second driver on the phone neither sees nor sends the first one's queue", async ({ phone, server }) => {
+test("a second driver on the phone neither sees nor sends the first one's queue", async ({
+  phone,
+  server,
+}) => {
   const [first, second] = (await server.reset({ drivers: 2 })).invitations;
   const signOut = async (warning) => {
     await phone.tab("Profile");
@@ -136,10 +169,17 @@ test("a second driver on the phone neither sees nor sends the first one's queue"
 
   await server.passMinutes(1);
   await phone.signIn({ phone: first.phone });
-  await expect.poll(() => server.admin("GET", "/shifts")).toMatchObject([{ driverId: first.driverId }]);
+  await expect
+    .poll(() => server.admin("GET", "/shifts"))
+    .toMatchObject([{ driverId: first.driverId }]);
 });
 
-test("a reinstall adopts the active shift, with its photo", async ({ phone, hire, server, page }) => {
+test("a reinstall adopts the active shift, with its photo", async ({
+  phone,
+  hire,
+  server,
+  page,
+}) => {
   const invitation = await hire();
   await phone.startShift();
   await phone.sees("Everything is sent");
@@ -148,5 +188,8 @@ test("a reinstall adopts the active shift, with its photo", async ({ phone, hire
   await phone.signIn({ phone: invitation.phone });
   await phone.endShift();
   await phone.sees("140 km", "Sent");
-  await expect(page.getByRole("img", { name: "Odometer photo" })).toHaveJSProperty("naturalWidth", 800);
+  await expect(page.getByRole("img", { name: "Odometer photo" })).toHaveJSProperty(
+    "naturalWidth",
+    800,
+  );
 });

@@ -7,7 +7,12 @@ import { expect, test } from "./support/fixtures";
 const yesterday = addDays(kuwaitDay(Date.now()), -1);
 const dayBefore = addDays(yesterday, -1);
 
-test("a night shift stays active across a restart and midnight, and a second start follows it", async ({ phone, hire, page, server }) => {
+test("a night shift stays active across a restart and midnight, and a second start follows it", async ({
+  phone,
+  hire,
+  page,
+  server,
+}) => {
   await page.clock.install({ time: `${dayBefore}T15:30:00Z` });
   await hire();
   await page.clock.setSystemTime(`${dayBefore}T15:30:00Z`);
@@ -27,10 +32,17 @@ test("a night shift stays active across a restart and midnight, and a second sta
   await page.clock.setSystemTime(`${yesterday}T14:00:00+03:00`);
   await phone.startShift("12140");
   await phone.sees("Active since 14:00", "Everything is sent");
-  expect(await server.admin("GET", "/shifts")).toMatchObject([{ status: "active" }, { startOdometerKm: 12000, endOdometerKm: 12140 }]);
+  expect(await server.admin("GET", "/shifts")).toMatchObject([
+    { status: "active" },
+    { startOdometerKm: 12000, endOdometerKm: 12140 },
+  ]);
 });
 
-test("Closed shows the day's figures, and reads Not started after midnight in Kuwait", async ({ phone, hire, page }) => {
+test("Closed shows the day's figures, and reads Not started after midnight in Kuwait", async ({
+  phone,
+  hire,
+  page,
+}) => {
   await page.clock.install({ time: `${yesterday}T23:00:00+03:00` });
   await hire();
   await phone.startShift();
@@ -41,7 +53,11 @@ test("Closed shows the day's figures, and reads Not started after midnight in Ku
   await phone.sees("Not started", "0.000");
 });
 
-test("a clock set back keeps the shift, flagged, with no negative duration", async ({ phone, hire, page }) => {
+test("a clock set back keeps the shift, flagged, with no negative duration", async ({
+  phone,
+  hire,
+  page,
+}) => {
   await page.clock.install({ time: `${yesterday}T08:00:00+03:00` });
   await hire();
   await phone.startShift();
@@ -50,7 +66,12 @@ test("a clock set back keeps the shift, flagged, with no negative duration", asy
   await phone.sees("0 h 0 min", "Phone clock is wrong", "Sent");
 });
 
-test("a whole shift asks for the location exactly twice, and shows both results", async ({ phone, hire, page, context }) => {
+test("a whole shift asks for the location exactly twice, and shows both results", async ({
+  phone,
+  hire,
+  page,
+  context,
+}) => {
   await page.addInitScript(`window.fixes = [];
     for (const name of Object.keys(Geolocation.prototype)) {
       const original = Geolocation.prototype[name];
@@ -68,8 +89,15 @@ test("a whole shift asks for the location exactly twice, and shows both results"
   expect(await page.evaluate("fixes")).toEqual(["getCurrentPosition", "getCurrentPosition"]);
 });
 
-test("a location call that never answers saves the shift after 15 seconds", async ({ phone, hire, page, server }) => {
-  await page.addInitScript("Geolocation.prototype.getCurrentPosition = () => { window.asked = true; }");
+test("a location call that never answers saves the shift after 15 seconds", async ({
+  phone,
+  hire,
+  page,
+  server,
+}) => {
+  await page.addInitScript(
+    "Geolocation.prototype.getCurrentPosition = () => { window.asked = true; }",
+  );
   await page.clock.install();
   await hire();
   await phone.fillStart();
@@ -78,11 +106,15 @@ test("a location call that never answers saves the shift after 15 seconds", asyn
   await page.waitForFunction("window.asked");
   await page.clock.fastForward(15_000);
   await phone.sees("No location: no signal within 15 seconds", "Everything is sent");
-  expect(await server.admin("GET", "/shifts")).toMatchObject([{ startLat: null, startZoneOutcome: "timed_out" }]);
+  expect(await server.admin("GET", "/shifts")).toMatchObject([
+    { startLat: null, startZoneOutcome: "timed_out" },
+  ]);
 });
 
 test("a position from 8 hours ago is no fix", async ({ phone, hire, page }) => {
-  await page.addInitScript(`Geolocation.prototype.getCurrentPosition = (give) => give({ coords: ${JSON.stringify(INSIDE)}, timestamp: Date.now() - 8 * 3600000 })`);
+  await page.addInitScript(
+    `Geolocation.prototype.getCurrentPosition = (give) => give({ coords: ${JSON.stringify(INSIDE)}, timestamp: Date.now() - 8 * 3600000 })`,
+  );
   await hire();
   await phone.startShift();
   await phone.sees("No location: the phone could not find it");
@@ -103,14 +135,22 @@ test("submitting twice makes one shift", async ({ phone, hire, server }) => {
   expect(await server.admin("GET", "/shifts")).toHaveLength(1);
 });
 
-test("each bad entry gets its own error, and other digits are understood", async ({ phone, hire, server }) => {
+test("each bad entry gets its own error, and other digits are understood", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire();
   await phone.tap("Start shift");
   await expect(phone.field("Odometer")).toHaveValue("");
   await phone.field("Odometer").fill("12000.5");
   await phone.field("Cash on hand").fill("5,250");
   await phone.tap("Start shift");
-  await phone.sees("Enter a whole number, with no decimal point", /comma could mean fils or thousands/, "Take the photo to go on");
+  await phone.sees(
+    "Enter a whole number, with no decimal point",
+    /comma could mean fils or thousands/,
+    "Take the photo to go on",
+  );
   await phone.field("Cash on hand").fill("1.0005");
   await phone.sees("Use at most 3 digits after the decimal point");
 
@@ -122,11 +162,21 @@ test("each bad entry gets its own error, and other digits are understood", async
 
   await phone.fillEnd("11999", "-1", "501");
   await phone.tap("End shift");
-  await phone.sees("Enter 0 to 500", "This cannot be below zero", "The odometer cannot be below the start reading");
-  expect(await server.admin("GET", "/shifts")).toMatchObject([{ status: "active", startOdometerKm: 12000, startCashKwd: "5.250" }]);
+  await phone.sees(
+    "Enter 0 to 500",
+    "This cannot be below zero",
+    "The odometer cannot be below the start reading",
+  );
+  expect(await server.admin("GET", "/shifts")).toMatchObject([
+    { status: "active", startOdometerKm: 12000, startCashKwd: "5.250" },
+  ]);
 });
 
-test("a distance over 1,000 km asks first, and cancelling changes nothing", async ({ phone, hire, server }) => {
+test("a distance over 1,000 km asks first, and cancelling changes nothing", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire({ odometerKm: 154754 });
   await phone.startShift("154754");
   await phone.fillEnd("301464");
@@ -136,10 +186,16 @@ test("a distance over 1,000 km asks first, and cancelling changes nothing", asyn
   await phone.field("Closing odometer").fill("154864");
   await phone.tap("End shift");
   await phone.sees("110 km", "Sent");
-  expect(await server.admin("GET", "/shifts")).toMatchObject([{ endOdometerKm: 154864, flags: [] }]);
+  expect(await server.admin("GET", "/shifts")).toMatchObject([
+    { endOdometerKm: 154864, flags: [] },
+  ]);
 });
 
-test("a start with an extra zero can be corrected, and both readings are kept", async ({ phone, hire, server }) => {
+test("a start with an extra zero can be corrected, and both readings are kept", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire();
   await phone.fillStart("120100");
   await phone.tap("Start shift");
@@ -152,10 +208,16 @@ test("a start with an extra zero can be corrected, and both readings are kept", 
   await phone.tap("Save");
   await phone.endShift("12140");
   await phone.sees("130 km", "First entered: 120,100 km", "Large odometer jump", "Sent");
-  expect(await server.admin("GET", "/shifts")).toMatchObject([{ startOdometerKm: 12010, originalStartOdometerKm: 120100 }]);
+  expect(await server.admin("GET", "/shifts")).toMatchObject([
+    { startOdometerKm: 12010, originalStartOdometerKm: 120100 },
+  ]);
 });
 
-test("the form returns with its values and photo when the app is ended behind the camera", async ({ phone, hire, page }) => {
+test("the form returns with its values and photo when the app is ended behind the camera", async ({
+  phone,
+  hire,
+  page,
+}) => {
   await hire();
   await phone.fillStart("12005", "7.125");
   await Promise.all([page.waitForEvent("filechooser"), phone.tap("Retake")]);
@@ -166,7 +228,11 @@ test("the form returns with its values and photo when the app is ended behind th
   await phone.sees("Inside Shuwaikh depot", "Everything is sent");
 });
 
-test("a 12-megapixel photo arrives under 200 KB, without its GPS tags", async ({ phone, hire, server }) => {
+test("a 12-megapixel photo arrives under 200 KB, without its GPS tags", async ({
+  phone,
+  hire,
+  server,
+}) => {
   await hire();
   await phone.fillStart();
   await phone.photograph(await odometerPicture(12000, 4000), phone.button("Retake"));

@@ -25,6 +25,10 @@
         max-width: 480px;
         margin: auto;
       }
+      /* The tabs behind the one showing need not be painted. */
+      [inert] {
+        visibility: hidden;
+      }
     </style>
     <script>
       // Before the first paint, so that the wrong theme never flashes.

@@ -10,7 +10,11 @@ function measure({ rawKey, smallest }) {
   const faults = [];
   const nameOf = (element) => (element.ariaLabel || element.textContent).slice(0, 40);
   for (const element of document.querySelectorAll("body *")) {
-    if (!element.checkVisibility() || element.closest('[aria-hidden="true"]')) continue;
+    if (
+      !element.checkVisibility({ visibilityProperty: true }) ||
+      element.closest('[aria-hidden="true"]')
+    )
+      continue;
     const box = element.getBoundingClientRect();
     if (box.width > 0 && (box.left < -1 || box.right > innerWidth + 1))
       faults.push(`off screen: ${nameOf(element)}`);

@@ -10,7 +10,7 @@ const UNSEEN_MARKS = "[\\u200e\\u200f\\u2066-\\u2069]*";
 /** Matches text as it is seen, whatever direction marks and kinds of space lie inside it. */
 function asSeen(text: string): RegExp {
   const letters = [...text].map((letter) =>
-    /\s/.test(letter) ? "\\s" : letter.replace(/[$()*+.?[\\\]^{|}]/, "\\$&"),
+    /\s/.test(letter) ? "\\s+" : letter.replace(/[$()*+.?[\\\]^{|}]/, "\\$&"),
   );
   return new RegExp(["^", ...letters, "$"].join(UNSEEN_MARKS));
 }

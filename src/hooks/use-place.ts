@@ -1,6 +1,7 @@
 import { placeOf, type Place } from "@driver-shifts/domain/shift-steps";
 import { useState } from "react";
 import { locate } from "@/services/device/location";
+import { changeSettings, useSettings } from "@/store/settings";
 import { useWorkspace } from "./use-workspace";
 
 /** The only way to the phone's location: one fix, checked against the cached zones. */
@@ -13,6 +14,7 @@ export function usePlace(): { isLocating: boolean; findPlace: () => Promise<Plac
       setLocating(true);
       const located = await locate();
       setLocating(false);
+      if (!useSettings.getState().askedForLocation) void changeSettings({ askedForLocation: true });
       return placeOf(located, reads.cached("zones") ?? []);
     },
   };

@@ -7,6 +7,8 @@ export interface Question {
   confirmLabel?: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** A slip is likelier than not, so cancelling is the main button. */
+  doubtful?: boolean;
 }
 
 export const useDialog = create<{ open: (Question & { answer: (yes: boolean) => void }) | null }>(

@@ -16,6 +16,7 @@ const settingsSchema = z.object({
   theme: z.enum(THEMES),
   notifications: z.boolean(),
   askedForNotifications: z.boolean(),
+  askedForLocation: z.boolean(),
 });
 type Settings = z.output<typeof settingsSchema>;
 
@@ -25,6 +26,7 @@ export const useSettings = create<Settings & { language: Language }>(() => ({
   theme: "system",
   notifications: true,
   askedForNotifications: false,
+  askedForLocation: false,
 }));
 
 let shelf: Shelf | undefined;

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { DemoHint } from "@/components/demo/demo-notices";
 import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
+import { Gauge } from "@/components/ui/icons";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -46,10 +47,10 @@ export function CodeRequestScreen({ withInvitation }: { withInvitation: boolean 
   );
 
   return (
-    <Screen root title={t("system.appName")} footer={footer}>
+    <Screen root icon={Gauge} title={t("system.appName")} footer={footer}>
       <LanguageChoice />
       <View className="pt-3">
-        <Text variant="title" role="heading" aria-level={2}>
+        <Text variant="heading" role="heading" aria-level={2}>
           {t(withInvitation ? "signIn.activateTitle" : "signIn.title")}
         </Text>
         <Text ink="muted">{t(withInvitation ? "signIn.activateHelp" : "signIn.help")}</Text>

@@ -13,6 +13,7 @@ export async function confirmStart(
       title: t("shift.jumpTitle", { km: startKm }),
       message: t("shift.jumpHelp", { km: startKm - floorKm }),
       confirmLabel: t("shift.confirmReading"),
+      doubtful: true,
     })
   );
 }
@@ -28,6 +29,7 @@ export async function confirmDistance(
       title: t("shift.longTitle", { km: endKm - startKm }),
       message: t("shift.longHelp"),
       confirmLabel: t("shift.confirmReading"),
+      doubtful: true,
     })
   );
 }

@@ -7,6 +7,7 @@ import { MapPin, type LucideIcon } from "@/components/ui/icons";
 import { Remark } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import type { DraftForm } from "@/hooks/use-draft-form";
+import { useSettings } from "@/store/settings";
 
 interface ShiftFormScreenProps<Typed extends FieldValues, Understood> extends PropsWithChildren {
   title: string;
@@ -27,14 +28,22 @@ export function ShiftFormScreen<Typed extends FieldValues, Understood>({
   ...heading
 }: ShiftFormScreenProps<Typed, Understood>): ReactElement {
   const { t } = useTranslation();
+  // Until the system has prompted, the promise stands by the button, where it cannot be missed.
+  const hasPrompted = useSettings((settings) => settings.askedForLocation);
+  const promise = <Remark icon={MapPin} text={t("shift.locationNote")} />;
   return (
     <Screen
       {...heading}
-      footer={<SaveBar form={form} icon={icon} label={isLocating ? t("shift.locating") : action} />}
+      footer={
+        <>
+          {!hasPrompted && promise}
+          <SaveBar form={form} icon={icon} label={isLocating ? t("shift.locating") : action} />
+        </>
+      }
     >
       <RestoredNotice form={form} />
       <FormProvider {...form.fields}>{children}</FormProvider>
-      <Remark icon={MapPin} text={t("shift.locationNote")} />
+      {hasPrompted && promise}
       <DemoPosition />
     </Screen>
   );

@@ -57,7 +57,11 @@ export function Button({
       className={classes(surface({ variant }), className)}
       onPress={() => onPress()}
     >
-      {busy ? <Spinner ink={ink} /> : icon && <Icon icon={icon} ink={ink} />}
+      {busy ? (
+        <Spinner ink={ink} />
+      ) : (
+        icon && <Icon icon={icon} ink={ink} size={18} filled={variant === "primary"} />
+      )}
       <Text variant="strong" ink={ink} centred>
         {label}
       </Text>

@@ -12,7 +12,7 @@ export function Dialog(): ReactElement | null {
   const { t } = useTranslation();
   const { open } = useDialog();
   if (!open) return null;
-  const { title, message, confirmLabel, cancelLabel, destructive, answer } = open;
+  const { title, message, confirmLabel, cancelLabel, destructive, doubtful, answer } = open;
   return (
     <Modal
       transparent
@@ -30,13 +30,13 @@ export function Dialog(): ReactElement | null {
             {message !== undefined && <Text ink="muted">{message}</Text>}
             {confirmLabel !== undefined && (
               <Button
-                variant={destructive ? "danger" : "primary"}
+                variant={destructive ? "danger" : doubtful ? "secondary" : "primary"}
                 label={confirmLabel}
                 onPress={() => answer(true)}
               />
             )}
             <Button
-              variant="secondary"
+              variant={doubtful ? "primary" : "secondary"}
               label={cancelLabel ?? t(confirmLabel ? "action.cancel" : "action.close")}
               onPress={() => answer(false)}
             />

@@ -46,7 +46,9 @@ export function Tiles({ tiles }: { tiles: Labelled[] }): ReactElement {
 export function Fact({ label, value, ink }: Labelled & { ink?: Ink }): ReactElement {
   return (
     <Wrap className="justify-between gap-y-0">
-      <Text ink="muted">{label}</Text>
+      <Text ink="muted" className="grow basis-[7rem]">
+        {label}
+      </Text>
       <Text variant="strong" ink={ink}>
         {value}
       </Text>

@@ -35,8 +35,8 @@ export function Input({
     <View className={inputBox({ invalid, focused })}>
       <Component
         className={classes(
-          "min-h-12 min-w-0 flex-1 py-2 text-ink web:outline-none",
-          figures ? "text-xl" : "text-base",
+          "min-h-12 min-w-0 flex-1 text-ink web:outline-none",
+          figures ? "py-0 text-xl" : "py-2 text-base",
           props.multiline && "min-h-24",
         )}
         style={{

@@ -11,7 +11,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Refresh } from "@/hooks/use-read";
 import { IconButton } from "./button";
-import { ArrowLeft, RefreshCw } from "./icons";
+import { IconTile } from "./icon";
+import { ArrowLeft, RefreshCw, type LucideIcon } from "./icons";
 import { Text } from "./text";
 
 export const CONTENT_STYLE = { padding: 16, paddingTop: 4, gap: 12 };
@@ -21,6 +22,7 @@ export interface FrameProps extends PropsWithChildren {
   subtitle?: string;
   /** A tab or first screen, with nowhere to go back to. */
   root?: boolean;
+  icon?: LucideIcon;
   refresh?: Refresh;
   /** The main action, kept at the bottom and above the keyboard. */
   footer?: ReactNode;
@@ -47,6 +49,7 @@ export function Frame({
   title,
   subtitle,
   root = false,
+  icon,
   refresh,
   footer,
   children,
@@ -60,8 +63,9 @@ export function Frame({
       className="flex-1 bg-canvas"
       style={{ paddingTop: top }}
     >
-      <View className="flex-row items-center gap-3 px-4 py-3">
+      <View className="min-h-[72px] flex-row items-center gap-3 px-4 py-2">
         {!root && <IconButton icon={ArrowLeft} label={t("action.back")} onPress={goBack} />}
+        {icon && <IconTile icon={icon} tone="good" />}
         <View className="flex-1">
           <Text variant="bar" role="heading" aria-level={1}>
             {title}

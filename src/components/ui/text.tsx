@@ -24,6 +24,9 @@ const VARIANTS = {
 /** These are large already, or sit in bars that must leave room for the content. */
 const BARELY_SCALED = new Set(["figure", "bar", "segment", "tab"]);
 
+/** Nastaliq's space is too narrow to part numbers or Latin words, so beside those it is doubled. */
+const SPACE_BY_LATIN = / (?=[\w\u2066\u2068])|(?<=[\w\u2069]) /g;
+
 interface TextProps extends Omit<NativeTextProps, "style"> {
   variant?: keyof typeof VARIANTS;
   ink?: Ink;
@@ -39,6 +42,7 @@ export function Text({
   language,
   centred = false,
   className,
+  children,
   ...props
 }: TextProps): ReactElement {
   const look = useLook();
@@ -56,6 +60,10 @@ export function Text({
       }}
       maxFontSizeMultiplier={BARELY_SCALED.has(variant) ? 1.15 : undefined}
       {...props}
-    />
+    >
+      {script === "ur" && typeof children === "string"
+        ? children.replace(SPACE_BY_LATIN, "  ")
+        : children}
+    </NativeText>
   );
 }
