@@ -8,7 +8,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from "react";
-import { useColorScheme } from "react-native";
+import { useColorScheme, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Canvas } from "@/components/ui/canvas";
 import { Dialog } from "@/components/ui/dialog";
 import { LookContext, lookOf } from "@/hooks/use-look";
@@ -25,6 +26,7 @@ function LookProvider({ children }: PropsWithChildren): ReactElement {
   const systemMode = useColorScheme() === "dark" ? "dark" : "light";
   const mode = theme === "system" ? systemMode : theme;
   const look = useMemo(() => lookOf(language, mode), [language, mode]);
+  const { bottom } = useSafeAreaInsets();
   const { canvas } = look.palette;
 
   const navigationTheme = useMemo(() => {
@@ -40,7 +42,11 @@ function LookProvider({ children }: PropsWithChildren): ReactElement {
       <ThemeProvider value={navigationTheme}>
         <LocaleProvider direction={look.direction}>
           <StatusBar style={mode === "dark" ? "light" : "dark"} />
-          <Canvas className="bg-canvas">{children}</Canvas>
+          <Canvas className="bg-canvas">
+            <View className="flex-1" style={{ marginBottom: bottom }}>
+              {children}
+            </View>
+          </Canvas>
           <Dialog />
         </LocaleProvider>
       </ThemeProvider>

@@ -2,6 +2,7 @@ import { PortalHost } from "@rn-primitives/portal";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { loadSheet } from "@/components/ui/sheet";
 import { useDemoGuide } from "@/hooks/use-demo-guide";
 import { useReminders } from "@/hooks/use-reminders";
 import { useWorkspace, WorkspaceContext } from "@/hooks/use-workspace";
@@ -32,6 +33,12 @@ function Upkeep(): null {
     if (interrupted) router.navigate(interrupted.href);
     else void workspace.prunePhotos();
   }, [workspace]);
+
+  useEffect(() => {
+    // A browser must have it before the signal goes.
+    const timer = setTimeout(() => loadSheet().catch(() => undefined));
+    return () => clearTimeout(timer);
+  }, []);
 
   return null;
 }

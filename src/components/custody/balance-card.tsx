@@ -13,8 +13,9 @@ export function BalanceCard(): ReactElement | null {
   const { format } = useLook();
   const fromServer = useRead("balance").value;
   const entries = useEntries(({ entity }) => entity === "custodyItem");
+  const expenses = useRead("expenses").value;
   if (!fromServer) return null;
-  const balance = overlayBalance(fromServer, entries);
+  const balance = overlayBalance(fromServer, entries, expenses);
   const pendingKwd = sumKwd(balance.pendingExpenses.map(({ amountKwd }) => amountKwd));
   return (
     <Card hero className="gap-2">

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { useEntries } from "@/hooks/use-outbox";
 import { useRefresh } from "@/hooks/use-read";
 import { useWorkspace } from "@/hooks/use-workspace";
+import { nextInLanes } from "@/services/outbox/entry";
 import { EntryCard } from "./entry-card";
 import { SyncRow } from "./sync-row";
 
@@ -15,6 +16,7 @@ export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useWorkspace();
   const entries = useEntries();
+  const next = new Set(nextInLanes(entries));
   return (
     <ListScreen
       title={t("sync.title")}
@@ -27,12 +29,7 @@ export function OutboxScreen(): ReactElement {
       }
       list={{ value: entries }}
       keyOf={({ id }) => id}
-      renderItem={(entry) => (
-        <EntryCard
-          entry={entry}
-          isHeld={entries.find(({ lane }) => lane === entry.lane) !== entry}
-        />
-      )}
+      renderItem={(entry) => <EntryCard entry={entry} isHeld={!next.has(entry)} />}
       empty={
         <Text ink="muted" centred className="p-6">
           {t("sync.allSentHelp")}

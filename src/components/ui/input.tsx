@@ -1,11 +1,9 @@
-import { createContext, use, useState, type ComponentProps, type ReactElement } from "react";
+import { useState, type ComponentProps, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
 import { useLook } from "@/hooks/use-look";
 import { classes } from "@/lib/classes";
 import { fontFamily } from "@/theme/typefaces";
 import { Text } from "./text";
-
-export const InputComponentContext = createContext({ Component: TextInput });
 
 export function inputBox({ invalid = false, focused = false }): string {
   return classes(
@@ -30,10 +28,9 @@ export function Input({
 }: InputProps): ReactElement {
   const { language, direction, palette, mode } = useLook();
   const [focused, setFocused] = useState(false);
-  const { Component } = use(InputComponentContext);
   return (
     <View className={inputBox({ invalid, focused })}>
-      <Component
+      <TextInput
         className={classes(
           "min-h-12 min-w-0 flex-1 text-ink web:outline-none",
           figures ? "py-0 text-xl" : "py-2 text-base",

@@ -1,91 +1,17 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { cssInterop } from "nativewind";
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, Pressable, StyleSheet, TextInput, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "./button";
-import { InputComponentContext } from "./input";
-import { X } from "./icons";
-import { CONTENT_STYLE, Footer } from "./screen";
-import { Text } from "./text";
+import { lazy, Suspense, type ReactElement } from "react";
+import type { SheetProps } from "./sheet-panel";
 
-// The sheet's own input lifts it above the keyboard on a phone, and throws on blur in a browser.
-const SHEET_INPUT = {
-  Component:
-    Platform.OS === "web" ? TextInput : (BottomSheetTextInput as unknown as typeof TextInput),
-};
-cssInterop(BottomSheetTextInput, { className: "style" });
-
-export interface SheetProps extends PropsWithChildren {
-  title: string;
-  onClose: () => void;
-  footer?: ReactNode;
-  short?: boolean;
+/** Only sheets need the gesture and animation libraries, so the first screen does not wait for them. */
+export function loadSheet(): Promise<typeof import("./sheet-panel")> {
+  return import("./sheet-panel");
 }
 
-export function Sheet({
-  title,
-  onClose,
-  footer,
-  short = false,
-  children,
-}: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+const SheetPanel = lazy(loadSheet);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
+export function Sheet(props: SheetProps): ReactElement {
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        className="absolute inset-0 bg-scrim"
-        onPress={onClose}
-      />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        snapPoints={[short ? "68%" : "95%"]}
-        enableDynamicSizing={false}
-        enablePanDownToClose
-        topInset={top}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={null}
-        handleComponent={null}
-        onClose={onClose}
-      >
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="flex-1 rounded-t-xl border-t border-line bg-canvas"
-        >
-          <View className="flex-row items-center gap-3 px-4 py-3">
-            <Text variant="bar" role="heading" aria-level={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon={X} label={t("action.close")} onPress={onClose} />
-          </View>
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={CONTENT_STYLE}
-          >
-            <InputComponentContext value={SHEET_INPUT}>{children}</InputComponentContext>
-          </BottomSheetScrollView>
-          {Boolean(footer) && <Footer>{footer}</Footer>}
-        </View>
-      </BottomSheet>
-    </GestureHandlerRootView>
+    <Suspense>
+      <SheetPanel {...props} />
+    </Suspense>
   );
 }
