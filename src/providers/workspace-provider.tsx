@@ -34,11 +34,8 @@ function Upkeep(): null {
     else void workspace.prunePhotos();
   }, [workspace]);
 
-  useEffect(() => {
-    // A browser must have it before the signal goes.
-    const timer = setTimeout(() => loadSheet().catch(() => undefined));
-    return () => clearTimeout(timer);
-  }, []);
+  // A browser must have it before the signal goes.
+  useEffect(() => loadSheet(), []);
 
   return null;
 }

@@ -23,7 +23,7 @@ export interface SheetProps extends PropsWithChildren {
   short?: boolean;
 }
 
-export default function SheetPanel({
+export function SheetPanel({
   title,
   onClose,
   footer,

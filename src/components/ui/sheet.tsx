@@ -1,17 +1,20 @@
-import { lazy, Suspense, type ReactElement } from "react";
+import { useEffect, type ComponentType, type ReactElement } from "react";
+import { create } from "zustand";
 import type { SheetProps } from "./sheet-panel";
 
-/** Only sheets need the gesture and animation libraries, so the first screen does not wait for them. */
-export function loadSheet(): Promise<typeof import("./sheet-panel")> {
-  return import("./sheet-panel");
+// Only sheets need the gesture and animation libraries, so the first screen does not wait for them.
+// React's own `lazy` would hold the first sheet back, and never try a failed load again.
+const useLoaded = create<{ SheetPanel?: ComponentType<SheetProps> }>(() => ({}));
+
+export function loadSheet(): void {
+  import("./sheet-panel").then(
+    ({ SheetPanel }) => useLoaded.setState({ SheetPanel }),
+    () => undefined,
+  );
 }
 
-const SheetPanel = lazy(loadSheet);
-
-export function Sheet(props: SheetProps): ReactElement {
-  return (
-    <Suspense>
-      <SheetPanel {...props} />
-    </Suspense>
-  );
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { SheetPanel } = useLoaded();
+  useEffect(() => loadSheet(), []);
+  return SheetPanel ? <SheetPanel {...props} /> : null;
 }
