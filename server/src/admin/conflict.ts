@@ -2,6 +2,7 @@ import { ApiError } from "../http/api-error";
 import { changedFields } from "./bulk";
 
 type Conflict =
+  | "account_erased"
   | "already_exists"
   | "changed_meanwhile"
   | "employment_ended"

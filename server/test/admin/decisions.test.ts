@@ -1,5 +1,7 @@
+import { DAY_MS } from "@driver-shifts/domain/calendar";
 import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
+import { ErasureService } from "../../src/erasure/erasure.service";
 import { expense, fault, leave, store } from "../support/records";
 import type { TestDriver } from "../support/test-server";
 import { adminServer, openOffice, type Office } from "./office";
@@ -87,4 +89,16 @@ test("cash counts once however often the call is made, and its id serves nothing
     amountKwd: "5",
   });
   expect(await balance()).toBe("20.500");
+});
+
+test("an erased driver's money can be settled, but no words about them can be added", async () => {
+  const { id } = await store(driver, "custodyItem", expense());
+  await driver.ok("POST", "/driver/deletion");
+  server.clock.offsetMs = 15 * DAY_MS;
+  await server.app.get(ErasureService).run();
+
+  const rating = { driverId: driver.id, month: "2026-10", score: 4, comment: "Ravi did well" };
+  expect((await office.call("PUT", "/ratings", rating)).body.code).toBe("account_erased");
+  expect((await decide("custody", id, "approved", 1, "Thanks, Ravi")).code).toBe("account_erased");
+  expect((await decide("custody", id, "approved", 1)).status).toBe("approved");
 });

@@ -1,8 +1,9 @@
 import { parse } from "csv-parse/sync";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { csvLines, plateCell, textCell } from "../../src/admin/exports/cells";
+import { CsvExport } from "../../src/admin/exports/csv-export";
 import { custodyItems } from "../../src/database/schema/records";
 import { expense, fault, inspection, leave, shiftEnd, shiftStart, store } from "../support/records";
 import { adminServer, openOffice } from "./office";
@@ -84,4 +85,15 @@ test("records of the same moment come once each, across batches", async () => {
   expect(rowsOf((await office.get("/exports/custody")).text).map(({ Id }) => Id)).toEqual(
     ids.sort(),
   );
+});
+
+test("an export that fails half way breaks the connection, and cannot pass for a whole one", async () => {
+  const office = await openOffice(server);
+  const failing = vi.spyOn(CsvExport.prototype, "text").mockImplementation(async function* () {
+    yield "Driver\r\n";
+    await server.database.execute("select no_such_column");
+  });
+  onTestFinished(() => failing.mockRestore());
+  await expect(office.ok("GET", "/exports/shifts")).rejects.toThrow();
+  expect(server.logLines.join()).toContain("An export broke off");
 });

@@ -2,17 +2,14 @@ import { randomUUID } from "node:crypto";
 import { fileURLToPath } from "node:url";
 import { Client } from "../support/client";
 import { testServer, type TestServer } from "../support/test-server";
+import { fileForm } from "./file-form";
+
+export { fileForm };
 
 export const OPERATOR_KEY = "an-operator-key-that-only-these-tests-use";
 
 export function adminServer() {
   return testServer({ operatorKey: OPERATOR_KEY });
-}
-
-export function fileForm(content: string | Uint8Array) {
-  const form = new FormData();
-  form.set("file", new Blob([Buffer.from(content)]), "file");
-  return form;
 }
 
 /** One company's administrator. Paths are under /admin. */

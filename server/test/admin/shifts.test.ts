@@ -102,6 +102,11 @@ describe("odometer", () => {
   });
 });
 
+test("work done cannot be recorded far above the vehicle's reading", async () => {
+  const work = { vehicleId: driver.vehicleId, task: "Oil change", lastDoneKm: 120_000 };
+  expect((await office.call("PUT", "/maintenance-records", work)).body.field).toBe("lastDoneKm");
+});
+
 test("a rule and its work done match, whichever came first and in whatever case", async () => {
   const rule = { vehicleType: "car", task: "OIL  CHANGE", everyKm: 4000 };
   await office.ok("PUT", "/maintenance-records", {

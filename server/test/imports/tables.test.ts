@@ -68,7 +68,9 @@ describe("CSV", () => {
     ["The file is empty", ""],
     ['save it as "CSV UTF-8"', Buffer.from([0xc7, 0xe1, 0xe5, 0xc7, 0xca, 0xdd])],
     ["such as .xls", Buffer.from("d0cf11e0a1b11ae1", "hex")],
-    ["A line is longer than", HEADER + ",".repeat(60_000)],
+    ["more than 50000 characters", HEADER + "a".repeat(60_000)],
+    ["more than 16384 columns", HEADER + ",a".repeat(20_000)],
+    ["more than 5000000 cells", `${",".repeat(5_000_001)}a`],
     ["more than 100000 rows", HEADER + "1,2,3\n".repeat(MAX_IMPORT_ROWS + 1)],
     ["Only the first 100 problems", HEADER + "1,2,3\n".repeat(200)],
   ])("refuses with: %s", async (cause, file) => {

@@ -1,9 +1,11 @@
+import { DAY_MS } from "@driver-shifts/domain/calendar";
 import { pageQuerySchema, type PageQuery } from "@driver-shifts/domain/wire/values";
 import { Body, Get, Post, Put, Query, Req } from "@nestjs/common";
 import type { FastifyRequest } from "fastify";
 import { refusal } from "../../http/api-error";
 import { Answers } from "../../http/openapi";
 import { MEGABYTE } from "../../imports/limits";
+import { Throttle } from "../../platform/throttle";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
 import { TakesFile, uploadedFile } from "../files";
 import * as wire from "../wire/career";
@@ -12,6 +14,12 @@ import { MonthlyService } from "./monthly.service";
 import { OffersService } from "./offers.service";
 
 const MAX_PDF_BYTES = 10 * MEGABYTE;
+/** A large company's whole payroll, yet too little for one key to fill the disk. */
+const DAILY_PDFS = {
+  name: "kilobytes of PDFs from one company",
+  limit: 5_000_000,
+  windowMs: DAY_MS,
+};
 
 @AdminController("Pay and career")
 export class CompanyCareerController {
@@ -19,6 +27,7 @@ export class CompanyCareerController {
     private readonly monthly: MonthlyService,
     private readonly certificates: CertificatesService,
     private readonly offers: OffersService,
+    private readonly throttle: Throttle,
   ) {}
 
   @Get("payslips")
@@ -51,6 +60,7 @@ export class CompanyCareerController {
     if (pdf.indexOf("%PDF-") !== 0) {
       throw refusal("invalid_input", "The file is not a PDF.", { field: "file" });
     }
+    await this.throttle.take(DAILY_PDFS, admin.companyId, Math.ceil(pdf.length / 1000));
     return this.monthly.setPayslip(admin, payslip, pdf);
   }
 

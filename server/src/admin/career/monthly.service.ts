@@ -7,7 +7,7 @@ import { CompanyPdfs } from "../../documents/company-pdfs";
 import { sha256 } from "../../platform/secrets";
 import type { Admin } from "../access/admin.guard";
 import { Changes } from "../audit/changes";
-import { requireDriver } from "../drivers/employees";
+import { requireAddressee } from "../drivers/employees";
 import type * as wire from "../wire/career";
 import { readMonthly, setPayslips, setRatings } from "./monthly";
 
@@ -39,7 +39,7 @@ export class MonthlyService {
     const { driverId, month, netKwd } = given;
     const companyPdfSha256 = pdf && sha256(pdf);
     return this.changes.make(admin, async (change) => {
-      await requireDriver(change, driverId);
+      await requireAddressee(change, driverId, pdf);
       await setPayslips(change, [{ driverId, month, netFils: toFils(netKwd), companyPdfSha256 }]);
       const payslip = onlyRow(await this.listPayslips(admin, given, change.database));
       if (pdf) await this.pdfs.store(payslip.pdfKey, pdf);
@@ -57,7 +57,7 @@ export class MonthlyService {
 
   setRating(admin: Admin, rating: wire.NewRating): Promise<wire.CompanyRating> {
     return this.changes.make(admin, async (change) => {
-      await requireDriver(change, rating.driverId);
+      await requireAddressee(change, rating.driverId, rating.comment);
       await setRatings(change, [rating]);
       return onlyRow(await this.listRatings(admin, rating, change.database));
     });

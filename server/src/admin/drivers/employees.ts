@@ -4,6 +4,7 @@ import type { Database } from "../../database/database";
 import { assignments, vehicles } from "../../database/schema/fleet";
 import { drivers } from "../../database/schema/people";
 import type { Change } from "../audit/changes";
+import { conflict } from "../conflict";
 import { requireOwned, type Books } from "../owned";
 import type { Employee } from "../wire/drivers";
 
@@ -22,6 +23,15 @@ function statusOf({ activatedAt, endedAt }: DriverRow): Employee["status"] {
 
 export function requireDriver(books: Books, id: string): Promise<DriverRow> {
   return requireOwned(books, drivers, id, "The driver");
+}
+
+/** Nothing would erase words or a document that the company adds once the driver's account is gone. */
+export async function requireAddressee(change: Change, id: string, words: unknown): Promise<void> {
+  const { phone } = await requireDriver(change, id);
+  if (words && phone === null) {
+    const message = "The driver's account has been erased. Leave out the note, comment or PDF.";
+    throw conflict("account_erased", message);
+  }
 }
 
 export function newDriver({ companyId, now }: Change, fullName: string, phone: string): DriverRow {

@@ -1,113 +1,119 @@
 import { kuwaitDay } from "@driver-shifts/domain/calendar";
-import type { ZoneName } from "@driver-shifts/domain/wire/zone";
-import { CUSTODY, FAULTS, INSPECTIONS, REQUESTS, SHIFTS, type RecordKind } from "../records/kinds";
-import type { ExportKind, ExportQuery } from "../wire/records";
-import { phoneCell, plateCell, textCell, timeCell, type Cell } from "./cells";
+import { toKwd } from "@driver-shifts/domain/money";
+import { sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { drivers } from "../../database/schema/people";
+import { custodyItems, faultReports, hrRequests, inspections } from "../../database/schema/records";
+import { shifts } from "../../database/schema/shifts";
+import * as kinds from "../records/kinds";
+import type { ExportKind } from "../wire/records";
+import { phoneCell, plateCell, textCell, timeCell } from "./cells";
 
-export interface ExportContext {
-  language: ExportQuery["language"];
-  phones: Map<string, string | null>;
-}
-
-type Column<Wire> = [
+/** `write` never gets a null. Without it, the value is a figure or one of the server's own words. */
+type Column = [
   english: string,
   arabic: string,
-  cell: (record: Wire, context: ExportContext) => Cell,
+  value: SQL | PgColumn,
+  write?: (value: never) => string,
 ];
-
-interface ByDriver {
-  id: string;
-  driverId: string;
-  driverName: string;
-}
 
 export interface ExportLayout {
-  kind: RecordKind<ByDriver>;
-  titles: Record<ExportContext["language"], string[]>;
-  cellsOf: (record: ByDriver, context: ExportContext) => Cell[];
+  kind: kinds.RecordKind<unknown>;
+  columns: Column[];
 }
 
-function layout<Wire extends ByDriver>(kind: RecordKind<Wire>, own: Column<Wire>[]): ExportLayout {
-  const columns: Column<Wire>[] = [
-    ["Driver", "السائق", (record) => textCell(record.driverName)],
-    ["Phone", "الهاتف", (record, { phones }) => phoneCell(phones.get(record.driverId))],
+function layout(kind: ExportLayout["kind"], own: Column[]): ExportLayout {
+  const { table } = kind;
+  const columns: Column[] = [
+    ["Driver", "السائق", kinds.driverNameOf(table), textCell],
+    ["Phone", "الهاتف", kinds.lookUp(drivers.phone, drivers.id, table.driverId), phoneCell],
     ...own,
-    ["Id", "المعرّف", (record) => record.id],
+    ["Id", "المعرّف", table.id],
   ];
-  return {
-    kind,
-    titles: { en: columns.map(([english]) => english), ar: columns.map(([, arabic]) => arabic) },
-    cellsOf: (record, context) => columns.map(([, , cell]) => cell(record as Wire, context)),
-  };
+  return { kind, columns };
 }
 
-function zoneCell(zone: ZoneName | null, { language }: ExportContext): Cell {
-  return textCell((language === "ar" && zone?.nameAr) || zone?.name);
+function plate(table: { vehicleId: PgColumn }): Column {
+  return ["Plate", "اللوحة", kinds.plateOf(table), plateCell];
 }
 
-const TIME: Column<{ createdAt: string }> = ["Time", "الوقت", (it) => timeCell(it.createdAt)];
-const PLATE: Column<{ plate: string }> = ["Plate", "اللوحة", (it) => plateCell(it.plate)];
-const STATUS: Column<{ status: string }> = ["Status", "الحالة", (it) => it.status];
-const AMOUNT: Column<{ amountKwd: Cell }> = ["Amount (KWD)", "المبلغ (د.ك)", (it) => it.amountKwd];
-const COMPANY_NOTE: Column<{ companyNote: string }> = [
-  "Company's note",
-  "ملاحظة الشركة",
-  (it) => textCell(it.companyNote),
-];
+function decision({ status, companyNote }: Record<"status" | "companyNote", PgColumn>): Column[] {
+  return [
+    ["Status", "الحالة", status],
+    ["Company's note", "ملاحظة الشركة", companyNote, textCell],
+  ];
+}
+
+function zoneOrWhyNot(zone: PgColumn, outcome: PgColumn): SQL {
+  return sql`coalesce(${zone} ->> 'name', ${outcome})`;
+}
+
+function spaced(words: string[]): string {
+  return words.join(" ");
+}
+
+const { direction, category, itemName } = custodyItems;
 
 export const EXPORTS: Record<ExportKind, ExportLayout> = {
-  shifts: layout(SHIFTS, [
-    PLATE,
-    ["Day", "اليوم", (it) => kuwaitDay(it.startAt)],
-    ["Start", "البداية", (it) => timeCell(it.startAt)],
-    ["End", "النهاية", (it) => timeCell(it.endAt)],
-    ["Start odometer", "عداد البداية", (it) => it.startOdometerKm],
-    ["End odometer", "عداد النهاية", (it) => it.endOdometerKm],
-    ["Distance (km)", "المسافة (كم)", (it) => it.distanceKm],
-    ["Orders", "الطلبات", (it) => it.orderCount],
-    ["Opening cash (KWD)", "نقد البداية (د.ك)", (it) => it.startCashKwd],
-    ["Closing cash (KWD)", "نقد النهاية (د.ك)", (it) => it.endCashKwd],
-    ["Start zone", "منطقة البداية", (it, by) => zoneCell(it.startZone, by) ?? it.startZoneOutcome],
-    ["End zone", "منطقة النهاية", (it, by) => zoneCell(it.endZone, by) ?? it.endZoneOutcome],
-    ["Flags", "التنبيهات", (it) => it.flags.join(" ")],
-    ["Start before correction", "البداية قبل التصحيح", (it) => it.reportedStartKm],
-    ["End before correction", "النهاية قبل التصحيح", (it) => it.reportedEndKm],
-    STATUS,
+  shifts: layout(kinds.SHIFTS, [
+    plate(shifts),
+    ["Day", "اليوم", shifts.startAt, kuwaitDay],
+    ["Start", "البداية", shifts.startAt, timeCell],
+    ["End", "النهاية", shifts.endAt, timeCell],
+    ["Start odometer", "عداد البداية", shifts.startOdometerKm],
+    ["End odometer", "عداد النهاية", shifts.endOdometerKm],
+    ["Distance (km)", "المسافة (كم)", sql`${shifts.endOdometerKm} - ${shifts.startOdometerKm}`],
+    ["Orders", "الطلبات", shifts.orderCount],
+    ["Opening cash (KWD)", "نقد البداية (د.ك)", shifts.startCashFils, toKwd],
+    ["Closing cash (KWD)", "نقد النهاية (د.ك)", shifts.endCashFils, toKwd],
+    [
+      "Start zone",
+      "منطقة البداية",
+      zoneOrWhyNot(shifts.startZone, shifts.startZoneOutcome),
+      textCell,
+    ],
+    ["End zone", "منطقة النهاية", zoneOrWhyNot(shifts.endZone, shifts.endZoneOutcome), textCell],
+    ["Flags", "التنبيهات", shifts.flags, spaced],
+    ["Start before correction", "البداية قبل التصحيح", kinds.REPORTED.reportedStartKm],
+    ["End before correction", "النهاية قبل التصحيح", kinds.REPORTED.reportedEndKm],
+    ["Status", "الحالة", shifts.status],
   ]),
-  custody: layout(CUSTODY, [
-    TIME,
-    ["Kind", "النوع", (it) => it.kind],
-    ["Detail", "التفصيل", (it) => it.direction ?? it.category ?? textCell(it.itemName)],
-    ["Quantity", "الكمية", (it) => it.quantity],
-    AMOUNT,
-    ["Note", "الملاحظة", (it) => textCell(it.note)],
-    STATUS,
-    COMPANY_NOTE,
+  custody: layout(kinds.CUSTODY, [
+    ["Time", "الوقت", custodyItems.createdAt, timeCell],
+    ["Kind", "النوع", custodyItems.kind],
+    ["Detail", "التفصيل", sql`coalesce(${direction}, ${category}, ${itemName})`, textCell],
+    ["Quantity", "الكمية", custodyItems.quantity],
+    ["Amount (KWD)", "المبلغ (د.ك)", custodyItems.amountFils, toKwd],
+    ["Note", "الملاحظة", custodyItems.note, textCell],
+    ...decision(custodyItems),
   ]),
-  requests: layout(REQUESTS, [
-    TIME,
-    ["Type", "النوع", (it) => it.type],
-    AMOUNT,
-    ["First day", "من تاريخ", (it) => it.fromDate],
-    ["Last day", "إلى تاريخ", (it) => it.toDate],
-    ["From", "من الساعة", (it) => it.fromTime],
-    ["To", "إلى الساعة", (it) => it.toTime],
-    ["Reason", "السبب", (it) => textCell(it.reason)],
-    STATUS,
-    COMPANY_NOTE,
+  requests: layout(kinds.REQUESTS, [
+    ["Time", "الوقت", hrRequests.createdAt, timeCell],
+    ["Type", "النوع", hrRequests.type],
+    ["Amount (KWD)", "المبلغ (د.ك)", hrRequests.amountFils, toKwd],
+    ["First day", "من تاريخ", hrRequests.fromDate],
+    ["Last day", "إلى تاريخ", hrRequests.toDate],
+    ["From", "من الساعة", hrRequests.fromTime],
+    ["To", "إلى الساعة", hrRequests.toTime],
+    ["Reason", "السبب", hrRequests.reason, textCell],
+    ...decision(hrRequests),
   ]),
-  faults: layout(FAULTS, [
-    PLATE,
-    TIME,
-    ["Severity", "الخطورة", (it) => it.severity],
-    ["Description", "الوصف", (it) => textCell(it.description)],
-    STATUS,
-    COMPANY_NOTE,
+  faults: layout(kinds.FAULTS, [
+    plate(faultReports),
+    ["Time", "الوقت", faultReports.createdAt, timeCell],
+    ["Severity", "الخطورة", faultReports.severity],
+    ["Description", "الوصف", faultReports.description, textCell],
+    ...decision(faultReports),
   ]),
-  inspections: layout(INSPECTIONS, [
-    PLATE,
-    TIME,
-    ["Items checked", "البنود المفحوصة", (it) => it.items.length],
-    ["Items failed", "البنود غير السليمة", (it) => it.failed.join(" ")],
+  inspections: layout(kinds.INSPECTIONS, [
+    plate(inspections),
+    ["Time", "الوقت", inspections.createdAt, timeCell],
+    ["Items checked", "البنود المفحوصة", sql`jsonb_array_length(${inspections.items})`],
+    [
+      "Items failed",
+      "البنود غير السليمة",
+      inspections.items,
+      (items) => spaced(kinds.failedCodes(items)),
+    ],
   ]),
 };

@@ -1,4 +1,5 @@
 import { kuwaitDay } from "@driver-shifts/domain/calendar";
+import { isJump } from "@driver-shifts/domain/odometer";
 import type { MaintenanceRule } from "@driver-shifts/domain/wire/vehicle";
 import { Injectable } from "@nestjs/common";
 import { and, eq, getTableColumns } from "drizzle-orm";
@@ -92,6 +93,11 @@ export class MaintenanceService {
       const { lastDoneKm = currentOdometerKm, lastDoneAt = today } = work;
       if (lastDoneAt > today) {
         throw refusal("invalid_input", "The work's day is in the future.", { field: "lastDoneAt" });
+      }
+      // One extra zero would silence this task's alert for good.
+      if (isJump(currentOdometerKm, lastDoneKm)) {
+        const message = `That is far above the vehicle's reading of ${currentOdometerKm} km. If it is right, correct the vehicle first.`;
+        throw refusal("invalid_input", message, { field: "lastDoneKm" });
       }
       const task = await knownSpelling(change, work.task);
       const record = { vehicleId: id, task, lastDoneKm, lastDoneAt };

@@ -5,7 +5,7 @@ import { custodyItems } from "../../database/schema/records";
 import type { Admin } from "../access/admin.guard";
 import { Changes } from "../audit/changes";
 import { conflict, requireSameAsEarlier } from "../conflict";
-import { requireDriver } from "../drivers/employees";
+import { requireAddressee } from "../drivers/employees";
 import { requireOwned } from "../owned";
 import type { CashMove, CompanyCustodyItem, Decision, FaultDecision } from "../wire/records";
 import { CUSTODY, type RecordKind } from "./kinds";
@@ -31,6 +31,8 @@ export class DecisionsService {
     { status, version, note }: Decision | FaultDecision,
   ): Promise<Wire> {
     return this.changes.make(admin, async (change) => {
+      const { driverId } = await readRecord(change, kind, id);
+      await requireAddressee(change, driverId, note);
       await requireOwned(change, kind.table, id, `The ${kind.noun}`);
       const record = await readRecord(change, kind, id);
       if (record.kind === "cash") {
@@ -49,7 +51,7 @@ export class DecisionsService {
         .update(kind.table)
         .set({ status, version: version + 1, companyNote: note })
         .where(eq(kind.table.id, id));
-      const { driverId, amountKwd } = record;
+      const { amountKwd } = record;
       change.audit(`${kind.noun.split(" ")[0]}.decide`, id, {
         driverId,
         status,
@@ -64,7 +66,7 @@ export class DecisionsService {
     const { id, driverId, direction, amountKwd, note } = move;
     return this.changes.make(admin, async (change) => {
       const { database, companyId, now } = change;
-      await requireDriver(change, driverId);
+      await requireAddressee(change, driverId, note);
       const cash = { companyId, driverId, direction, amountFils: toFils(amountKwd) };
       const [earlier] = await database.select().from(custodyItems).where(eq(custodyItems.id, id));
       if (earlier) {

@@ -1,4 +1,5 @@
 import { distanceKm } from "@driver-shifts/domain/odometer";
+import type { InspectionItem } from "@driver-shifts/domain/wire/inspection";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, SelectedFieldsFlat } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
@@ -49,13 +50,22 @@ export function driverNameOf({ driverId }: { driverId: PgColumn }): SQL<string> 
   return lookUp(drivers.fullName, drivers.id, driverId);
 }
 
-function plateOf({ vehicleId }: { vehicleId: PgColumn }): SQL<string> {
+export function plateOf({ vehicleId }: { vehicleId: PgColumn }): SQL<string> {
   return lookUp(vehicles.plate, vehicles.id, vehicleId);
 }
 
 function reported(reading: PgColumn): SQL<number | null> {
   const found = lookUp(reading, reportedReadings.shiftId, shifts.id);
   return sql`case when ${shifts.odometerReviewedAt} is not null then ${found} end`;
+}
+
+export const REPORTED = {
+  reportedStartKm: reported(reportedReadings.reportedStartKm),
+  reportedEndKm: reported(reportedReadings.reportedEndKm),
+};
+
+export function failedCodes(items: readonly InspectionItem[]): string[] {
+  return items.filter(({ ok }) => !ok).map(({ code }) => code);
 }
 
 export const SHIFTS = kind(
@@ -65,8 +75,7 @@ export const SHIFTS = kind(
   {
     driverName: driverNameOf(shifts),
     plate: plateOf(shifts),
-    reportedStartKm: reported(reportedReadings.reportedStartKm),
-    reportedEndKm: reported(reportedReadings.reportedEndKm),
+    ...REPORTED,
   },
   (row): wire.CompanyShift => ({
     ...toShift(row),
@@ -116,7 +125,7 @@ export const INSPECTIONS = kind(
   { driverName: driverNameOf(inspections), plate: plateOf(inspections) },
   (row): wire.CompanyInspection => {
     const { driverId, driverName, plate } = row;
-    const failed = row.items.filter(({ ok }) => !ok).map(({ code }) => code);
+    const failed = failedCodes(row.items);
     const photoIds = row.items.flatMap(({ photoId }) => photoId ?? []);
     return { ...toInspection(row), driverId, driverName, plate, failed, photoIds };
   },

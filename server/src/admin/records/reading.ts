@@ -1,14 +1,11 @@
 import { addDays, startOfKuwaitDay } from "@driver-shifts/domain/calendar";
-import { and, eq, gte, lt, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, lt, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { pageClauses } from "../../database/paging";
 import { notFound } from "../../http/api-error";
 import { matching, type Books } from "../owned";
 import type { RecordQuery, Scope } from "../wire/records";
 import type { RecordKind } from "./kinds";
-
-const ROWS_PER_BATCH = 1_000;
 
 function between(time: PgColumn, firstDay?: string, lastDay?: string): SQL | undefined {
   const midnight = (day: string): Date => new Date(startOfKuwaitDay(day));
@@ -62,27 +59,4 @@ export async function readRecord<Wire>(
     .where(and(eq(table.id, id), eq(table.companyId, companyId)));
   if (!row) throw notFound(`The ${noun}`);
   return toWire(row);
-}
-
-/** Every record in scope, oldest first, a batch at a time, with no transaction held open for a slow reader. */
-export async function* streamRecords<Wire>(
-  { database, companyId }: Books,
-  kind: RecordKind<Wire>,
-  scope: Scope,
-): AsyncGenerator<Wire[]> {
-  const { table, time, fields, toWire } = kind;
-  let after: SQL | undefined;
-  do {
-    const rows = await database
-      .select({ ...fields, id: table.id, time })
-      .from(table)
-      .where(and(eq(table.companyId, companyId), inScope(kind, scope), after))
-      .orderBy(time, table.id)
-      .limit(ROWS_PER_BATCH);
-    yield rows.map(toWire);
-    // The embedded database answers without ever letting another request in.
-    await yieldToRequests();
-    const last = rows[ROWS_PER_BATCH - 1];
-    after = last && sql`(${time}, ${table.id}) > (${sql.param(last.time, time)}, ${last.id})`;
-  } while (after);
 }

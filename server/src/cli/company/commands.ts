@@ -66,8 +66,7 @@ export function addCompanyCommands(program: Command): void {
       .description(summary)
       .helpGroup("A company's commands:")
       .addHelpText("after", `\nExamples:\n${examples}`)
-      .addHelpText("afterAll", SETTINGS)
-      .exitOverride(({ exitCode }) => process.exit(exitCode && EXIT.usage));
+      .addHelpText("afterAll", SETTINGS);
 
     for (const [name, action] of Object.entries(actions)) {
       const command = group.command(name).description(action.summary);

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
-import { MAX_IMPORT_ROWS } from "../limits";
+import { MAX_IMPORT_ROWS, MAX_PROBLEMS_SHOWN } from "../limits";
 import { refuseFile } from "../problems";
 import { orderOfDates, type DateOrder } from "../values/dates";
 import { vocabulary } from "../values/words";
@@ -56,5 +56,5 @@ export async function readTable<Item>(
   const ignoredColumns = header.row.cells.filter(
     (title, index) => isFilled(title) && !used.includes(index),
   );
-  return { items, ignoredColumns };
+  return { items, ignoredColumns: ignoredColumns.slice(0, MAX_PROBLEMS_SHOWN) };
 }

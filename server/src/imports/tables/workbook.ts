@@ -1,3 +1,4 @@
+import { MAX_TEXT_LENGTH } from "@driver-shifts/domain/limits";
 import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readXlsxFile, { type Row } from "read-excel-file/universal";
 import { MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELLS, MAX_WORKBOOK_PARTS, MEGABYTE } from "../limits";
@@ -52,7 +53,9 @@ function cellsSpanned(xml: Uint8Array): number {
 
 function cellText(value: Row[number]): string {
   if (typeof value === "number") return String(Number(value.toPrecision(EXCEL_PRECISION)));
-  return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? "");
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // Every cell can point at one huge string. What is left of it is still too long to be taken.
+  return String(value ?? "").slice(0, 2 * MAX_TEXT_LENGTH);
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
@@ -65,7 +68,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
       );
     }
     // Packed again, so that the reader sees only what was measured.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
+    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }), { trim: false });
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.flatMap((values, index) => {
