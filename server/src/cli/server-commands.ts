@@ -56,4 +56,24 @@ export function addServerCommands(program: Command): void {
       const { runServer } = await import("../serve/run-server");
       await runServer(settings);
     });
+
+  add(
+    "backup",
+    "Write the database and the photos to one archive",
+    "monday.tar.gz --settings shifts.env",
+  )
+    .argument("<file>", "the archive to write")
+    .addOption(settingsOption)
+    .action(async (file: string, { settings }: SettingsOption) => {
+      const { runBackup } = await import("../backup/run-transfer");
+      await runBackup(file, settings);
+    });
+
+  add("restore", "Fill an empty database from an archive", "monday.tar.gz --settings shifts.env")
+    .argument("<file>", "the archive to read")
+    .addOption(settingsOption)
+    .action(async (file: string, { settings }: SettingsOption) => {
+      const { runRestore } = await import("../backup/run-transfer");
+      await runRestore(file, settings);
+    });
 }

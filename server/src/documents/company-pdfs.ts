@@ -1,6 +1,8 @@
 import { join } from "node:path";
 import { MediaFolder, type StoredFile } from "../platform/media-folder";
 
+export const PAYSLIPS_SUBFOLDER = "payslips";
+
 /** The payslips that companies gave as PDFs. They lie apart from photos, whose keys a driver chooses. */
 export class CompanyPdfs {
   private constructor(
@@ -9,7 +11,7 @@ export class CompanyPdfs {
   ) {}
 
   static async open(media: MediaFolder): Promise<CompanyPdfs> {
-    return new CompanyPdfs(media, await MediaFolder.open(join(media.path, "payslips")));
+    return new CompanyPdfs(media, await MediaFolder.open(join(media.path, PAYSLIPS_SUBFOLDER)));
   }
 
   async store(pdfKey: string, pdf: Uint8Array): Promise<void> {
