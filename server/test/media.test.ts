@@ -141,7 +141,9 @@ test.each(["fill", "keep"] as const)(
 );
 
 test("one driver cannot fill the disk", async () => {
-  await server.app.get(Throttle).take(DAILY_UPLOAD, driver.id, DAILY_UPLOAD.limit - 100);
-  expect((await upload(somePhoto(101_000))).status).toBe(429);
-  expect(await storedFiles()).toEqual([]);
+  await server.app.get(Throttle).take(DAILY_UPLOAD, driver.id, DAILY_UPLOAD.limit);
+  const beforeCountIsShared = await driver.upload("slip", somePhoto(MAX_PHOTO_BYTES));
+  expect((await upload(somePhoto(MAX_PHOTO_BYTES))).status).toBe(429);
+  expect((await upload()).status).toBe(429);
+  expect(await storedFiles()).toEqual([beforeCountIsShared]);
 });

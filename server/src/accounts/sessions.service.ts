@@ -3,7 +3,7 @@ import type { Tokens } from "@driver-shifts/domain/wire/account";
 import { Injectable } from "@nestjs/common";
 import { and, desc, eq, gt, inArray, lte, sql, type SQL } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
-import { Database, onlyRow } from "../database/database";
+import { Database, onlyRow, type Prepared } from "../database/database";
 import { sessions } from "../database/schema/access";
 import type { SignedInDriver } from "../http/access";
 import { unauthorized } from "../http/api-error";
@@ -30,7 +30,7 @@ function sessionOf({ secret }: RefreshToken): SQL {
  */
 @Injectable()
 export class SessionsService {
-  private readonly findById: { execute: (values: { id: string }) => Promise<unknown[]> };
+  private readonly findById: Prepared<{ id: string }>;
 
   constructor(
     private readonly database: Database,

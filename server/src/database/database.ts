@@ -14,6 +14,11 @@ export interface OpenDatabase {
   close: () => Promise<void>;
 }
 
+/** A statement prepared on the root handle, and so never part of a transaction. */
+export interface Prepared<Row> {
+  execute: (values: Record<string, unknown>) => Promise<Row[]>;
+}
+
 export const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
 const UNIQUE_VIOLATION = "23505";

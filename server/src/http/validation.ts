@@ -18,7 +18,7 @@ interface Issue {
 }
 
 /** Each follows the field's name. */
-export const PROBLEM_WORDS: Record<FieldProblem, string> = {
+const PROBLEM_WORDS: Record<FieldProblem, string> = {
   required: "is missing, or not in the expected form",
   not_a_number: "is not a number in the expected form",
   negative: "cannot be negative",

@@ -6,8 +6,8 @@ import { ApiError, refusal } from "../http/api-error";
 import { fieldRefusal, validated } from "../http/validation";
 
 const PHOTO_TYPES = ["image/jpeg", "image/png", "image/webp"];
-/** As much of a file as `file-type` asks for. */
-const HEAD_BYTES = 4100;
+/** A slow phone sends a photo in hundreds of packets. This writes the app's in one go. */
+const BLOCK_BYTES = 256 * 1024;
 /** One byte over, so that a photo past the limit is seen and not just cut short. */
 const FORM_LIMITS = { fileSize: MAX_PHOTO_BYTES + 1, files: 1, fields: 10, fieldSize: 1024 };
 
@@ -16,21 +16,32 @@ export interface ReceivedPhoto extends PhotoRef {
   bytes: number;
 }
 
-/** Passes a file on, keeping its first bytes and its size. */
+/** Passes a file on in blocks, keeping the first and the size. */
 class Meter {
-  head = Buffer.alloc(0);
+  head?: Buffer;
   bytes = 0;
 
   async *watch(file: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+    const held: Buffer[] = [];
+    let passedBytes = 0;
     for await (const chunk of file) {
-      if (this.bytes < HEAD_BYTES) this.head = Buffer.concat([this.head, chunk]);
       this.bytes += chunk.length;
       if (this.bytes > MAX_PHOTO_BYTES) {
         const message = `A photo can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`;
         throw new ApiError(413, "photo_too_large", message);
       }
-      yield chunk;
+      held.push(chunk);
+      if (this.bytes - passedBytes < BLOCK_BYTES) continue;
+      passedBytes = this.bytes;
+      yield this.release(held);
     }
+    if (held.length > 0) yield this.release(held);
+  }
+
+  private release(held: Buffer[]): Buffer {
+    const block = Buffer.concat(held.splice(0));
+    this.head ??= block;
+    return block;
   }
 }
 
@@ -57,7 +68,7 @@ export async function receivePhoto(
   }
 
   const photo = validated(photoRefSchema, fields);
-  if (meter.bytes === 0) throw fieldRefusal("file", "photo_required");
+  if (!meter.head) throw fieldRefusal("file", "photo_required");
   const type = await fileTypeFromBuffer(meter.head).catch(() => undefined);
   if (!type || !PHOTO_TYPES.includes(type.mime)) {
     throw refusal("photo_not_an_image", "A photo must be a JPEG, PNG or WebP.", { field: "file" });

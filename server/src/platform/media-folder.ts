@@ -1,7 +1,7 @@
 import { DAY_MS } from "@driver-shifts/domain/calendar";
 import { id } from "@driver-shifts/domain/wire/values";
 import { randomUUID } from "node:crypto";
-import { open, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
+import { open, readdir, rename, rm, stat, unlink, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
 import { flushToDisk, makePrivateFolder } from "./disk";
@@ -39,7 +39,7 @@ export class MediaFolder {
     try {
       return await work(draft);
     } finally {
-      await rm(draft, { force: true });
+      await unlink(draft).catch(nullIfAbsent);
     }
   }
 
