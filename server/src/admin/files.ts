@@ -2,6 +2,7 @@ import { errorReplySchema } from "@driver-shifts/domain/wire/sync";
 import { applyDecorators } from "@nestjs/common";
 import { ApiBody, ApiConsumes, ApiOperation, ApiResponse } from "@nestjs/swagger";
 import type { FastifyRequest } from "fastify";
+import { finished } from "node:stream/promises";
 import { ApiError, refusal } from "../http/api-error";
 import { MEGABYTE } from "../imports/limits";
 
@@ -25,16 +26,24 @@ export function AnswersFile(mediaType: string, summary: string): MethodDecorator
   );
 }
 
+/** The form's parser can wait for ever on a caller who has gone. */
+function unlessBroken<Value>({ raw }: FastifyRequest, read: Promise<Value>): Promise<Value | null> {
+  return new Promise((resolve) => {
+    read.then(resolve, () => resolve(null));
+    finished(raw).catch(() => resolve(null));
+  });
+}
+
 /** The form's one file. Its name and declared type are never used. */
 export async function uploadedFile(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   const tooLarge = (): ApiError =>
     new ApiError(413, "request_too_large", `A file can be at most ${maxBytes / MEGABYTE} MB.`);
   if (Number(request.headers["content-length"]) > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 0 } });
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
-  }
-  throw refusal("invalid_input", "Send a multipart form whose one part is `file`.");
+  const limits = { fileSize: maxBytes, files: 1, fields: 0 };
+  const part = await unlessBroken(request, request.file({ limits }));
+  const bytes = part && (await unlessBroken(request, part.toBuffer()));
+  // toBuffer does not notice a limit that falls between two chunks.
+  if (part?.file.truncated) throw tooLarge();
+  if (!bytes) throw refusal("invalid_input", "Send a multipart form whose one part is `file`.");
+  return bytes;
 }

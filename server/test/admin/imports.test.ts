@@ -1,6 +1,8 @@
 import { DAY_MS } from "@driver-shifts/domain/calendar";
+import { once } from "node:events";
 import { readFileSync } from "node:fs";
-import { beforeEach, expect, test } from "vitest";
+import { request } from "node:http";
+import { beforeEach, expect, test, vi } from "vitest";
 import { MAX_IMPORT_BYTES } from "../../src/imports/limits";
 import { shiftStart, store } from "../support/records";
 import { adminServer, openOffice, SAMPLES, type Office } from "./office";
@@ -143,4 +145,30 @@ test("a file past the limit, or a request with no file, is refused in words", as
   for (const body of [undefined, {}, new FormData()]) {
     expect((await office.post("/imports/drivers", body)).body.message).toContain("multipart form");
   }
+});
+
+const FORM_HEADERS = { "content-type": "multipart/form-data; boundary=b" };
+const UNFINISHED_FORM = `--b\r\ncontent-disposition: form-data; name="file"; filename="f"\r\n\r\n${sample("vehicles")}`;
+
+test("an upload that ends before its form does is not imported in part", async () => {
+  expect((await office.post("/imports/vehicles", UNFINISHED_FORM, FORM_HEADERS)).status).toBe(422);
+  expect(await office.list("/vehicles")).toEqual([]);
+});
+
+test("uploads that are cut off neither import nor use up the company's turns", async () => {
+  for (let cut = 0; cut < 4; cut += 1) {
+    const upload = request(`${office.url}/imports/vehicles`, {
+      method: "POST",
+      headers: { ...FORM_HEADERS, authorization: `Bearer ${office.token}` },
+    });
+    upload.write(cut % 2 ? UNFINISHED_FORM : "--b");
+    await office.list("/vehicles");
+    await once(upload.destroy(), "error");
+  }
+  await vi.waitFor(async () => {
+    const reports = await Promise.all(
+      [1, 2, 3].map(() => importSample("vehicles", "?dryRun=true")),
+    );
+    expect(reports.map(({ created }) => created)).toEqual([3, 3, 3]);
+  }, 10_000);
 });

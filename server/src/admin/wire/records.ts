@@ -23,7 +23,7 @@ import {
 import { z } from "zod";
 
 /** Whose records, and of which of Kuwait's days. */
-export const scopeSchema = z
+const scopeSchema = z
   .strictObject({
     driverId: id.optional(),
     day: day.optional(),
