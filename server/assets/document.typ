@@ -25,8 +25,9 @@
 
 #let quiet(words) = text(fill: muted, words)
 #let card(body) = block(width: 100%, above: 10mm, inset: 7mm, radius: 12pt, stroke: hairline, breakable: false, body)
+#let with-breaks(word) = word.text.clusters().chunks(12).map(part => part.join()).join("\u{200b}")
 // Somebody's own words keep their own direction, and a very long word may break.
-#let own(words) = "\u{2068}" + words.replace(regex("\\S{24,}"), word => word.text.clusters().chunks(12).map(part => part.join()).join("\u{200b}")) + "\u{2069}"
+#let own(words) = "\u{2068}" + words.replace(regex("\\S{24,}"), with-breaks) + "\u{2069}"
 
 #block(width: 100%, inset: (bottom: 5mm), stroke: (bottom: 2pt + accent), text(size: 14pt, weight: 600, fill: accent, own(sheet.issuer)))
 #block(above: 14mm, below: 5mm, heading(sheet.title))

@@ -6,7 +6,7 @@ import { photos } from "../database/schema/records";
 import { PAYSLIPS_SUBFOLDER } from "../documents/company-pdfs";
 import { FORMAT, MANIFEST, writeArchive, type Entry, type Manifest } from "./archive";
 import { readMedia, storedNames } from "./media-files";
-import { hasRows, readMigrations, readRows, tableNames } from "./tables";
+import { readMigrations, readRows, tableNames } from "./tables";
 
 /** A server's data, and the archive that it goes to or comes from. */
 export interface Transfer {
@@ -23,11 +23,6 @@ export interface Transfer {
 export async function backUp({ database, mediaFolder, file }: Transfer): Promise<Manifest> {
   const migrations = readMigrations();
   const tables = await tableNames(database, migrations);
-  if (!(await hasRows(database, tables))) {
-    throw new Error(
-      "The database is empty, so nothing was backed up. Check DATA_DIR and DATABASE_URL.",
-    );
-  }
   const manifest: Manifest = {
     format: FORMAT,
     release: version,
@@ -62,6 +57,11 @@ export async function backUp({ database, mediaFolder, file }: Transfer): Promise
           bytes: Buffer.from(`[${rows.join(",\n")}]`),
         };
       }
+    }
+    if (manifest.rows === 0) {
+      throw new Error(
+        "The database is empty, so nothing was backed up. Check DATA_DIR and DATABASE_URL.",
+      );
     }
     yield* media((await storedNames(mediaFolder)).filter((name) => name !== PAYSLIPS_SUBFOLDER));
     if (photoCount > 0 && manifest.files === 0) {

@@ -8,20 +8,16 @@ import type { SignedInDriver } from "../http/access";
 import { Site } from "../platform/site";
 import { CompanyPdfs } from "./company-pdfs";
 import { certificateSheet, payslipSheet, type Sheet } from "./sheets";
+import { Typesetter } from "./typesetter";
 
 const type = "application/pdf";
-
-async function toPdf(sheet: Sheet): Promise<StreamableFile> {
-  // Typst and its fonts take memory, so they wait for the first PDF.
-  const { typeset } = await import("./typeset");
-  return new StreamableFile(typeset(sheet), { type });
-}
 
 @Injectable()
 export class DocumentsService {
   constructor(
     private readonly database: Database,
     private readonly companyPdfs: CompanyPdfs,
+    private readonly typesetter: Typesetter,
     private readonly site: Site,
   ) {}
 
@@ -41,7 +37,7 @@ export class DocumentsService {
       return file && new StreamableFile(file.stream, { type, length: file.bytes });
     }
     const { fullName, companyName, language } = await readDriver(this.database, signedIn);
-    return toPdf(payslipSheet({ ...toPayslip(payslip), fullName, companyName }, language));
+    return this.typeset(payslipSheet({ ...toPayslip(payslip), fullName, companyName }, language));
   }
 
   private async certificate(signedIn: SignedInDriver, key: string): Promise<StreamableFile | null> {
@@ -51,6 +47,10 @@ export class DocumentsService {
       .where(and(eq(certificates.pdfKey, key), eq(certificates.personId, signedIn.personId)));
     if (!certificate) return null;
     const { language } = await readDriver(this.database, signedIn);
-    return toPdf(certificateSheet(toCertificate(certificate, this.site), language));
+    return this.typeset(certificateSheet(toCertificate(certificate, this.site), language));
+  }
+
+  private async typeset(sheet: Sheet): Promise<StreamableFile> {
+    return new StreamableFile(await this.typesetter.toPdf(sheet), { type });
   }
 }

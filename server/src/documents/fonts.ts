@@ -1,21 +1,19 @@
+import type { Language } from "@driver-shifts/domain/wire/driver";
 import { createRequire } from "node:module";
 
-export const NASTALIQ = "Noto Nastaliq Urdu";
-
-/** Between them they cover the five languages. A letter comes from the first that has it. */
-export const FAMILIES = [
-  "Inter",
-  NASTALIQ,
-  "Noto Sans Arabic",
-  "Noto Sans Devanagari",
-  "Noto Sans Bengali",
-];
+export const FAMILIES: Record<Language, string> = {
+  en: "Inter",
+  ar: "Noto Sans Arabic",
+  hi: "Noto Sans Devanagari",
+  bn: "Noto Sans Bengali",
+  ur: "Noto Nastaliq Urdu",
+};
 
 const WEIGHTS = ["400Regular", "600SemiBold"];
 
 export function fontPaths(): string[] {
   const { resolve } = createRequire(import.meta.url);
-  return FAMILIES.flatMap((family) =>
+  return Object.values(FAMILIES).flatMap((family) =>
     WEIGHTS.map((weight) => {
       const folder = `@expo-google-fonts/${family.toLowerCase().replaceAll(" ", "-")}/${weight}`;
       return resolve(`${folder}/${family.replaceAll(" ", "")}_${weight}.ttf`);

@@ -67,7 +67,7 @@ export function checkGateway(settings: GatewaySettings, context: z.RefinementCtx
   });
   for (const needed of ["to", "text"]) {
     if (!used.some((name) => name.startsWith(needed)))
-      refuse("SMS_BODY", `or SMS_URL must contain {${needed}}`);
+      refuse("SMS_BODY", `must contain {${needed}}, unless SMS_URL does`);
   }
   const problem = bodyProblem(settings);
   if (problem) refuse("SMS_BODY", problem);

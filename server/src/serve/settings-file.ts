@@ -19,7 +19,8 @@ export function readSettings<Settings>(
     throw new Failure("usage", `There is no settings file at ${file}.`);
   const given = [file ? parse(readFileSync(file)) : {}, environment]
     .flatMap((source) => Object.entries(source))
-    .filter(([, value]) => value?.trim());
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
   const values = Object.fromEntries(given);
   const result = schema.safeParse(values);
   if (result.success) return result.data;
