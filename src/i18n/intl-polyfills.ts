@@ -1,5 +1,5 @@
 // Hermes has no plural rules, and on iOS it ignores a locale's digits.
-import "@formatjs/intl-locale/polyfill.js";
+// The tags here match the app's exactly. Any other would need Intl.Locale, which Hermes also lacks.
 import "@formatjs/intl-pluralrules/polyfill-force.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
 import "@formatjs/intl-pluralrules/locale-data/ar.js";
