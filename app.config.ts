@@ -11,13 +11,15 @@ const english = TRANSLATIONS.en().system;
 /** Libraries' own manifests ask for these, and the app needs none of them. */
 const BLOCKED_PERMISSIONS = [
   "ACCESS_BACKGROUND_LOCATION",
+  "ACCESS_NOTIFICATION_POLICY",
+  "ACCESS_WIFI_STATE",
   "ACTIVITY_RECOGNITION",
   "FOREGROUND_SERVICE",
   "FOREGROUND_SERVICE_LOCATION",
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
+  "SCHEDULE_EXACT_ALARM",
   "SYSTEM_ALERT_WINDOW",
-  "WRITE_EXTERNAL_STORAGE",
 ];
 
 const config: ExpoConfig = {
@@ -68,6 +70,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    "./scripts/with-old-android-camera.js",
+    "./scripts/with-notifee.js",
     ["expo-secure-store", { faceIDPermission: false }],
     // The app sets its own direction from the chosen language, which needs no restart.
     ["expo-localization", { supportsRTL: false, supportedLocales: [...LANGUAGES] }],

@@ -1,7 +1,7 @@
 import { kuwaitWallClock } from "@driver-shifts/domain/calendar";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Platform, Pressable } from "react-native";
+import { Keyboard, Platform, Pressable } from "react-native";
 
 export interface DatePickerProps {
   mode: "date" | "time";
@@ -23,16 +23,23 @@ export function DatePicker({
   children,
 }: DatePickerProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  // The picker runs in UTC, so that the phone's own zone cannot move a day or an hour.
+  const [now] = useState(() => kuwaitWallClock(Date.now()));
   const choose = (date: Date): void =>
     onChange(mode === "date" ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16));
-  const [now] = useState(() => kuwaitWallClock(Date.now()));
-  const shown = value === "" ? now : new Date(mode === "date" ? value : `2000-01-01T${value}:00Z`);
-  const isDialog = Platform.OS === "android";
+  const picker = {
+    mode,
+    value: value === "" ? now : new Date(mode === "date" ? value : `2000-01-01T${value}:00Z`),
+    // In UTC, so that the phone's own zone cannot move a day or an hour.
+    timeZoneName: "UTC",
+    onValueChange: (_: unknown, date: Date) => choose(date),
+  };
 
   const toggle = (): void => {
+    // As a component, Android's dialog would go back to its first value at every render.
+    if (Platform.OS === "android") return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
     // iOS's wheels report only a change, so what they open on counts as chosen.
-    if (!isDialog && !isOpen) choose(shown);
+    if (!isOpen) choose(picker.value);
+    Keyboard.dismiss();
     setOpen(!isOpen);
   };
 
@@ -47,20 +54,7 @@ export function DatePicker({
       >
         {children}
       </Pressable>
-      {isOpen && (
-        <DateTimePicker
-          mode={mode}
-          value={shown}
-          timeZoneName="UTC"
-          locale={language}
-          display={isDialog ? "default" : "spinner"}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, date) => {
-            setOpen(!isDialog);
-            choose(date);
-          }}
-        />
-      )}
+      {isOpen && <DateTimePicker {...picker} locale={language} display="spinner" />}
     </>
   );
 }

@@ -2,7 +2,8 @@ import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-const A4_POINTS = { width: 595, height: 842 };
+/** A4 in points. Android would otherwise print at the phone's own text size. */
+const PAGE = { width: 595, height: 842, textZoom: 100 };
 
 /** Shares a copy, because the receiver sees the file's name. */
 export async function sharePdf(uri: string, fileName: string): Promise<void> {
@@ -13,4 +14,4 @@ export async function sharePdf(uri: string, fileName: string): Promise<void> {
 
 /** Gives the uri of a PDF of the page. Null where the platform cannot print to a file. */
 export const printToPdf: ((html: string) => Promise<string>) | null = async (html) =>
-  (await printToFileAsync({ html, ...A4_POINTS })).uri;
+  (await printToFileAsync({ html, ...PAGE })).uri;

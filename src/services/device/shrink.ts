@@ -12,33 +12,25 @@ const STEPS = [
   { longEdge: 720, compress: 0.3 },
 ];
 
-interface Original {
-  uri: string;
-  width: number;
-  height: number;
-}
-
 async function encode(
-  { uri, width, height }: Original,
+  uri: string,
   { longEdge, compress }: (typeof STEPS)[number],
 ): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > longEdge)
-    context.resize(width > height ? { width: longEdge } : { height: longEdge });
+  // Bounds apply while decoding: whole, a 50-megapixel photo would take 200 MB of a cheap phone's memory.
+  const context = ImageManipulator.manipulate(uri, { maxWidth: longEdge, maxHeight: longEdge });
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress });
-  // A cheap phone cannot wait for the garbage collector to free a 12-megapixel bitmap.
   image.release();
   context.release();
   return saved.uri;
 }
 
 /** Encodes the photo again, which also drops the camera's GPS tags, and removes the original. */
-export async function shrink(original: Original): Promise<string> {
+export async function shrink(originalUri: string): Promise<string> {
   for (const step of STEPS) {
-    const uri = await encode(original, step);
+    const uri = await encode(originalUri, step);
     if (step === STEPS.at(-1) || (await sizeOf(uri)) <= MAX_UPLOAD_BYTES) {
-      dispose(original.uri);
+      dispose(originalUri);
       return uri;
     }
     dispose(uri);
