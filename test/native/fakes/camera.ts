@@ -1,0 +1,69 @@
+import { randomUUID } from "node:crypto";
+import { Platform } from "react-native";
+import sharp from "sharp";
+import { disk } from "./disk";
+
+export const newCamera = () => ({
+  allowed: true,
+  /** Android 9 and older ask for it when the camera is called. */
+  storageAllowed: true,
+  /** Null when the driver backs out. */
+  sees: null as Buffer | null,
+  /** Android ends the app to give the camera its memory, and keeps the photo for one later request. */
+  endsApp: false,
+  pending: null as Buffer | null,
+  opened: 0,
+  mostPixelsDecoded: 0,
+});
+export const camera = newCamera();
+
+function resultOf(picture: Buffer | null) {
+  return picture
+    ? { canceled: false, assets: [{ uri: disk.cache(`${randomUUID()}.jpeg`, picture) }] }
+    : { canceled: true, assets: null };
+}
+
+export const ExponentImagePicker = {
+  requestCameraPermissionsAsync: async () => ({ granted: camera.allowed }),
+  async launchCameraAsync() {
+    if (!camera.allowed || !camera.storageAllowed)
+      throw Object.assign(new Error("User rejected permissions"), {
+        code: "ERR_USER_REJECTED_PERMISSIONS",
+      });
+    camera.opened += 1;
+    if (!camera.endsApp) return resultOf(camera.sees);
+    camera.pending = camera.sees;
+    return new Promise(() => {});
+  },
+  ...(Platform.OS === "android" && {
+    async getPendingResultAsync() {
+      const { pending } = camera;
+      camera.pending = null;
+      return pending && resultOf(pending);
+    },
+  }),
+};
+
+/** Both platforms decode upright and within the bounds, and save the pixels without any tag. */
+export const ExpoImageManipulator = {
+  manipulate: (uri: string, { maxWidth, maxHeight } = {}) => ({
+    release() {},
+    async renderAsync() {
+      const { data, info } = await sharp(disk.read(uri))
+        .autoOrient()
+        .resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true })
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+      camera.mostPixelsDecoded = Math.max(camera.mostPixelsDecoded, info.width * info.height);
+      return {
+        release() {},
+        async saveAsync({ format, compress }) {
+          const encoded = sharp(data, { raw: info }).toFormat(format, {
+            quality: Math.trunc(compress * 100),
+          });
+          return { uri: disk.cache(`${randomUUID()}.jpg`, await encoded.toBuffer()) };
+        },
+      };
+    },
+  }),
+};
