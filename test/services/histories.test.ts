@@ -32,7 +32,8 @@ test(
       const server = await StandIn.start();
       onTestFinished(() => server.stop());
       for (const seed of seeds) {
-        if (isSoak && (seed - firstSeed) % 500 === 0) console.log(`Seed ${seed}…`);
+        if (isSoak && (seed - firstSeed) % 250 === 0)
+          console.log(`${seed - firstSeed} of ${count}, at seed ${seed}`);
         await runHistory(server, seed, tally);
       }
     });

@@ -75,7 +75,10 @@ export class Ledger {
   }
 
   giveUp(story: Story, saves: Save[]): void {
-    assert(!saves.some(({ stored }) => stored), "The phone let go of a change that was stored.");
+    assert(
+      !saves.some(({ stored }) => stored),
+      "The driver was told that a stored change had failed.",
+    );
     story.saves = story.saves.filter((save) => !saves.includes(save));
   }
 
