@@ -3,8 +3,8 @@ import { describe, expect, test, vi } from "vitest";
 import { RESOURCE_NAMES } from "@/services/reads/resources";
 import { loadSettings, useSettings } from "@/store/settings";
 import { Chance } from "./support/chance";
-import { Phone } from "./support/phone";
 import { onServer, server } from "./support/scene";
+import { Screens } from "./support/screens";
 
 const devicePorts = vi.hoisted(() => ({}));
 vi.mock("@/services/device/ports", () => ({ devicePorts }));
@@ -16,7 +16,7 @@ const FIXTURES = new URL("fixtures/", import.meta.url);
 
 function phoneWith(text: string) {
   const { session, values, files } = JSON.parse(text);
-  const phone = new Phone(server, new Chance(1));
+  const phone = new Screens(server, new Chance(1));
   phone.disk.secret = session;
   for (const key in values) phone.disk.values.set(key, values[key]);
   for (const path in files) phone.disk.documents.set(path, Buffer.from(files[path], "base64"));
