@@ -104,20 +104,25 @@ test("an id that is a path, and a body that is no form, are refused", async () =
   expect(await storedFiles()).toEqual([]);
 });
 
-test("an upload that is cut off leaves nothing, and can be sent again", async () => {
-  const form = new Response(photoForm(photoId, "slip", somePhoto(200_000)));
-  const headers = {
-    authorization: `Bearer ${driver.token}`,
-    "content-type": form.headers.get("content-type")!,
-  };
-  const cut = request(`${server.url}/media`, { method: "POST", headers });
-  cut.write(Buffer.from(await form.arrayBuffer(), 0, 100_000));
-  await expect.poll(storedFiles, { timeout: 30_000 }).toHaveLength(1);
-  await once(cut.destroy(), "error");
-  await expect.poll(storedFiles, { timeout: 30_000 }).toEqual([]);
-  expect((await driver.get(`/files/${photoId}`)).status).toBe(404);
-  expect((await upload()).status).toBe(200);
-});
+test.each([10, 150, 100_000, 400_000])(
+  "an upload cut off at %i bytes leaves nothing, and can be sent again",
+  async (bytes) => {
+    using withDraft = vi.spyOn(server.app.get(MediaFolder), "withDraft");
+    const form = new Response(photoForm(photoId, "slip", somePhoto(500_000)));
+    const headers = {
+      authorization: `Bearer ${driver.token}`,
+      "content-type": form.headers.get("content-type")!,
+    };
+    const cut = request(`${server.url}/media`, { method: "POST", headers });
+    cut.write(Buffer.from(await form.arrayBuffer(), 0, bytes));
+    await vi.waitFor(() => expect(withDraft).toHaveBeenCalled(), 30_000);
+    await once(cut.destroy(), "error");
+    await expect(withDraft.mock.results[0].value).rejects.toThrow();
+    expect(await storedFiles()).toEqual([]);
+    expect((await driver.get(`/files/${photoId}`)).status).toBe(404);
+    expect((await upload()).status).toBe(200);
+  },
+);
 
 test.each(["fill", "keep"] as const)(
   "a full disk at %s is a failure to try again, and no record can name the photo",

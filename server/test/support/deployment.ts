@@ -23,13 +23,13 @@ export class Deployment {
   /** Changes at each start. */
   url = "";
   child?: ChildProcess;
-  private readonly operatorKey = randomUUID();
+  readonly operatorKey = randomUUID();
   private readonly sms = new SmsInbox();
   private readonly gateway = createServer(async (request, response) => {
     await this.sms.send((await json(request)) as Sms);
     response.end();
   });
-  private exited?: Promise<unknown>;
+  private readonly kills: (() => Promise<unknown>)[] = [];
   private serial = 0;
 
   private constructor(readonly postgres?: { url: string; drop: () => Promise<void> }) {}
@@ -43,10 +43,8 @@ export class Deployment {
     return deployment;
   }
 
-  async start() {
-    const logPath = join(this.folder, "server.log");
-    const log = openSync(logPath, "w");
-    const env = {
+  get settings(): NodeJS.Dict<string> {
+    return {
       SERVER_SECRET: this.secret,
       OPERATOR_KEY: this.operatorKey,
       DATA_DIR: this.folder,
@@ -56,26 +54,40 @@ export class Deployment {
       SMS_URL: `http://127.0.0.1:${(this.gateway.address() as AddressInfo).port}`,
       SMS_BODY: '{"to": "{to}", "text": "{text}"}',
     };
-    this.child = spawn(process.execPath, [CLI, "serve"], {
-      env,
+  }
+
+  /** Starts an instance. On PostgreSQL several can run at once; `url`, `child` and `kill` are the newest's. */
+  async start(settings: NodeJS.Dict<string> = {}) {
+    const logPath = join(this.folder, `server-${this.kills.length}.log`);
+    const logFile = openSync(logPath, "w");
+    const log = () => readFileSync(logPath, "utf8");
+    const child = spawn(process.execPath, [CLI, "serve"], {
+      env: { ...this.settings, ...settings },
       cwd: this.folder,
-      stdio: ["ignore", log, log],
+      stdio: ["ignore", logFile, logFile],
     });
-    this.exited = once(this.child, "exit");
-    closeSync(log);
+    const exited = once(child, "exit");
+    /** Gives the exit code. */
+    const kill = async (signal: NodeJS.Signals = "SIGKILL") => {
+      child.kill(signal);
+      return (await exited)[0];
+    };
+    this.child = child;
+    this.kills.push(kill);
+    closeSync(logFile);
 
     let port: string | undefined;
-    while (!(port = readFileSync(logPath, "utf8").match(/"port":(\d+),/)?.[1])) {
-      if (await Promise.race([this.exited, sleep(20)])) {
-        throw new Error(`The server did not start:\n${readFileSync(logPath, "utf8")}`);
+    while (!(port = log().match(/"port":(\d+),/)?.[1])) {
+      if (await Promise.race([exited, sleep(20)])) {
+        throw new Error(`The server did not start:\n${log()}`);
       }
     }
     this.url = `http://127.0.0.1:${port}`;
+    return { url: this.url, log, kill };
   }
 
   async kill() {
-    this.child?.kill("SIGKILL");
-    await this.exited;
+    await this.kills.at(-1)?.();
   }
 
   /** Waits for a code to reach the gateway, since a sign-in's is sent after the reply. */
@@ -113,7 +125,7 @@ export class Deployment {
   }
 
   async [Symbol.asyncDispose]() {
-    await this.kill();
+    await Promise.all(this.kills.map((kill) => kill()));
     this.gateway.close();
     await this.postgres?.drop();
     rmSync(this.folder, { recursive: true });
