@@ -6,7 +6,9 @@ import type { ExportQuery } from "../wire/records";
 import { BYTE_ORDER_MARK, csvLines } from "./cells";
 import type { ExportLayout } from "./columns";
 
-const ROWS_PER_BATCH = 400;
+const ROWS_PER_BATCH = 1_000;
+/** A longer text outlives V8's quick collections, and piles up until a full one. */
+const ROWS_PER_WRITE = 100;
 
 export class CsvExport {
   private readonly wanted: SQL | undefined;
@@ -33,7 +35,11 @@ export class CsvExport {
     const writers = columns.map(([, , , write = String]) => write);
     const cellsOf = (values: unknown[]): string[] =>
       writers.map((write, at) => (values[at] === null ? "" : write(values[at] as never)));
-    for await (const batch of this.batches()) yield csvLines(batch.map(cellsOf), delimiter);
+    for await (const batch of this.batches()) {
+      while (batch.length > 0) {
+        yield csvLines(batch.splice(0, ROWS_PER_WRITE).map(cellsOf), delimiter);
+      }
+    }
   }
 
   /** Oldest first, as the reader takes them, with no transaction held open for a slow one. */
