@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@driver-shifts/domain/calendar";
 import { Injectable } from "@nestjs/common";
 import { createSigner, createVerifier } from "fast-jwt";
+import { LRUCache } from "lru-cache";
 import type { SignedInDriver } from "../http/access";
 import { Clock } from "../platform/clock";
 import { Secrets } from "../platform/secrets";
@@ -14,7 +15,8 @@ interface Claims extends SignedInDriver {
 @Injectable()
 export class AccessTokens {
   private readonly sign: (claims: Claims) => string;
-  private readonly verify: (token: string) => Claims;
+  /** A phone sends one token for 15 minutes, so its signature is checked once. */
+  private readonly verified: LRUCache<string, Claims>;
 
   constructor(
     secrets: Secrets,
@@ -23,7 +25,8 @@ export class AccessTokens {
     const key = secrets.hash("access token");
     this.sign = createSigner({ key, algorithm: "HS256", noTimestamp: true });
     // The library would judge expiry by the system's clock; `read` uses the server's.
-    this.verify = createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true });
+    const verify = createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true });
+    this.verified = new LRUCache({ max: 10_000, memoMethod: (token) => verify(token) });
   }
 
   issue(driver: SignedInDriver): string {
@@ -36,7 +39,7 @@ export class AccessTokens {
   /** Null for a token that is forged, garbled or out of date. */
   read(token: string): SignedInDriver | null {
     try {
-      const claims = this.verify(token);
+      const claims = this.verified.memo(token);
       return claims.exp * 1000 > this.clock.now().getTime() ? claims : null;
     } catch {
       return null;

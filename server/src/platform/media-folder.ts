@@ -49,8 +49,10 @@ export class MediaFolder {
 
   async keep(draft: string, key: string): Promise<void> {
     const path = this.pathOf(key);
-    await makePrivateFolder(dirname(path));
-    await rename(draft, path);
+    if ((await rename(draft, path).catch(nullIfAbsent)) === null) {
+      await makePrivateFolder(dirname(path));
+      await rename(draft, path);
+    }
     await flushToDisk(dirname(path));
   }
 

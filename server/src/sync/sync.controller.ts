@@ -29,7 +29,7 @@ export class SyncController {
     @CurrentDriver() driver: SignedInDriver,
     @IdempotencyKey() idempotencyKey: string,
   ): Promise<SyncReply> {
-    const change = { ...request, driver, idempotencyKey, now: this.clock.now() };
+    const change = Object.assign(request, { driver, idempotencyKey, now: this.clock.now() });
     const { wasAlreadyStored, record } = await this.changes.apply(change);
     if (wasAlreadyStored) {
       throw new ApiError(409, "already_stored", "This change is already stored.", { record });
