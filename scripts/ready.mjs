@@ -33,6 +33,7 @@ const STEPS = {
       "src",
       "assets",
       "public",
+      "scripts",
       "index.ts",
       "app.config.ts",
       "babel.config.js",

@@ -49,7 +49,7 @@ export function ThemeChoice(): ReactElement {
           borderRadius: RADIUS,
           backgroundColor: palette.accent,
         }}
-        touchableProps={{ role: "button" }}
+        touchableProps={{ accessibilityRole: "button" }}
       />
     </View>
   );
