@@ -72,6 +72,7 @@ const config: ExpoConfig = {
     ],
     "./scripts/with-old-android-camera.js",
     "./scripts/with-notifee.js",
+    "./scripts/with-storage-room.js",
     ["expo-secure-store", { faceIDPermission: false }],
     // The app sets its own direction from the chosen language, which needs no restart.
     ["expo-localization", { supportsRTL: false, supportedLocales: [...LANGUAGES] }],

@@ -2,12 +2,7 @@
 const { cp } = require("node:fs/promises");
 const path = require("node:path");
 const { pathToFileURL } = require("node:url");
-const {
-  AndroidConfig,
-  withDangerousMod,
-  withGradleProperties,
-  withPlugins,
-} = require("expo/config-plugins");
+const { AndroidConfig, withDangerousMod, withPlugins } = require("expo/config-plugins");
 
 const REPOSITORY = path.join(
   require.resolve("@notifee/react-native/package.json"),
@@ -15,15 +10,12 @@ const REPOSITORY = path.join(
 );
 
 /** notifee adds its own repository too late for Expo, which runs Gradle with `--configure-on-demand`. */
-const withRepository = (app) =>
-  withGradleProperties(app, (config) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      config.modResults,
-      "android.extraMavenRepos",
-      JSON.stringify([{ url: pathToFileURL(REPOSITORY) }]),
-    );
-    return config;
-  });
+const withRepository = AndroidConfig.BuildProperties.createBuildGradlePropsConfigPlugin([
+  {
+    propName: "android.extraMavenRepos",
+    propValueGetter: () => JSON.stringify([{ url: pathToFileURL(REPOSITORY) }]),
+  },
+]);
 
 /** The status bar draws only an icon's outline, which for the launcher's is a blank disc. */
 const withIcon = (app) =>

@@ -140,6 +140,17 @@ test("Android gets notifee's repository and the notification icon", () => {
   expect(read("android/app/src/main/res/drawable/notification_icon.xml")).toContain("<vector");
 });
 
+test("the picker still gives the camera a file in the folder from which the app recovers photos", () => {
+  const source = "node_modules/expo-image-picker/android/src/main/java/expo/modules/imagepicker";
+  expect(read(resolve(source, "ImagePickerConstants.kt"))).toContain(
+    'CACHE_DIR_NAME = "ImagePicker"',
+  );
+});
+
+test("Android's store may grow past its usual 6 MB", () => {
+  expect(read("android/gradle.properties")).toMatch(/^AsyncStorage_db_size_in_MB=100$/m);
+});
+
 test("plain http is for Android's development build, and for a LAN on iOS", () => {
   expect(read("android/app/src/debug/AndroidManifest.xml")).toContain(
     'usesCleartextTraffic="true"',

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { Platform } from "react-native";
+import { rmSync } from "node:fs";
+import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { disk } from "./disk";
 
@@ -9,19 +10,12 @@ export const newCamera = () => ({
   storageAllowed: true,
   /** Null when the driver backs out. */
   sees: null as Buffer | null,
-  /** Android ends the app to give the camera its memory, and keeps the photo for one later request. */
+  /** The system ends the app to give the camera its memory, so the call never answers. */
   endsApp: false,
-  pending: null as Buffer | null,
   opened: 0,
   mostPixelsDecoded: 0,
 });
 export const camera = newCamera();
-
-function resultOf(picture: Buffer | null) {
-  return picture
-    ? { canceled: false, assets: [{ uri: disk.cache(`${randomUUID()}.jpeg`, picture) }] }
-    : { canceled: true, assets: null };
-}
 
 export const ExponentImagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: camera.allowed }),
@@ -31,17 +25,12 @@ export const ExponentImagePicker = {
         code: "ERR_USER_REJECTED_PERMISSIONS",
       });
     camera.opened += 1;
-    if (!camera.endsApp) return resultOf(camera.sees);
-    camera.pending = camera.sees;
-    return new Promise(() => {});
+    const uri = disk.cache(`ImagePicker/${randomUUID()}.jpeg`, camera.sees ?? "");
+    if (camera.endsApp) return new Promise(() => {});
+    if (camera.sees) return { canceled: false, assets: [{ uri }] };
+    rmSync(fileURLToPath(uri));
+    return { canceled: true, assets: null };
   },
-  ...(Platform.OS === "android" && {
-    async getPendingResultAsync() {
-      const { pending } = camera;
-      camera.pending = null;
-      return pending && resultOf(pending);
-    },
-  }),
 };
 
 /** Both platforms decode upright and within the bounds, and save the pixels without any tag. */

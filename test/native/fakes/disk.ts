@@ -1,6 +1,6 @@
 import * as fs from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import { exchange } from "./network";
 
@@ -16,12 +16,18 @@ export const disk = {
   destroy: () => fs.rmSync(container, { recursive: true }),
   read: (uri: string) => fs.readFileSync(fileURLToPath(uri)),
   cache(name: string, content: Uint8Array | string) {
-    fs.writeFileSync(join(container, "cache", name), content);
+    const path = join(container, "cache", name);
+    fs.mkdirSync(dirname(path), { recursive: true });
+    fs.writeFileSync(path, content);
     return uriOf("cache", name);
   },
-  cached: () => fs.readdirSync(join(container, "cache")),
+  cached: () =>
+    fs
+      .readdirSync(join(container, "cache"), { recursive: true, withFileTypes: true })
+      .flatMap((entry) => (entry.isFile() ? entry.name : [])),
   purgeCache() {
-    for (const name of disk.cached()) fs.rmSync(join(container, "cache", name));
+    fs.rmSync(join(container, "cache"), { recursive: true });
+    fs.mkdirSync(join(container, "cache"));
   },
   /** As iOS does in an update. */
   moveContainer() {
@@ -44,6 +50,9 @@ class Entry {
 class FileSystemFile extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
+  }
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs;
   }
   get type() {
     return this.uri.endsWith(".jpg") ? "image/jpeg" : null;

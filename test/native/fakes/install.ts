@@ -30,6 +30,8 @@ const core = jest.requireMock("expo-modules-core");
 const presetModule = core.requireNativeModule;
 core.requireNativeModule = (name) => EXPO_MODULES[name] ?? presetModule(name);
 
+globalThis.expo.reloadAppAsync = jest.fn();
+
 Object.assign(AppState, { addEventListener: addAppStateListener });
 const REACT_NATIVE_MODULES = {
   NotifeeApiModule,
