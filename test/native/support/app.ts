@@ -58,7 +58,7 @@ export async function activate(company: object = {}) {
   await field("One-time code");
   await type({ "One-time code": await server.otp(invitation.phone) });
   await sees("Recent shifts");
-  await eventually(() => expect(session.workspace.reads.cached("zones")).toBeDefined());
+  await session.workspace.sync();
   return invitation;
 }
 
