@@ -1,15 +1,13 @@
-import { execFile } from "node:child_process";
 import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from "vitest";
+import { runCommand } from "../serve/run-command";
 import { expense, store } from "../support/records";
 import { adminServer, openOffice, SAMPLES, type Office } from "./office";
 
-const BUILT = fileURLToPath(new URL("../../dist/cli.mjs", import.meta.url));
 const server = adminServer();
 let office: Office;
 let folder: string;
@@ -27,11 +25,7 @@ function run(args: string[], settings = {}) {
     TZ: "Asia/Kolkata",
     ...settings,
   };
-  return new Promise<{ code: unknown; out: string; err: string }>((resolve) => {
-    execFile(process.execPath, [BUILT, ...args], { env, cwd: folder }, (error, out, err) =>
-      resolve({ code: error?.code ?? 0, out, err }),
-    );
-  });
+  return runCommand(args, env, folder);
 }
 
 async function otherServer(answer: RequestListener) {
