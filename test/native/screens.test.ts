@@ -6,16 +6,7 @@ import { TRANSLATIONS } from "@/i18n/translations";
 import { PALETTES } from "@/theme/palettes";
 import { changeNetwork } from "./fakes/network";
 import { system } from "./fakes/system";
-import {
-  activate,
-  endApp,
-  field,
-  openApp,
-  sees,
-  shiftsOnServer,
-  submitStart,
-  tap,
-} from "./support/app";
+import { activate, endApp, openApp, sees, shiftsOnServer, submitStart, tap } from "./support/app";
 
 /** The value of the nearest style around an element that sets it. */
 function inherited(element, property: string) {
@@ -39,7 +30,7 @@ test("Urdu and dark mode reach the native styles at once, and after a restart", 
     fontFamily: "en-bold",
   });
   await tap("Profile", "tab");
-  await fireEvent.press(await field("Dark"));
+  await tap("Dark");
   await tap("اردو", "radio");
 
   const { custody } = TRANSLATIONS.ur().tabs;
@@ -60,6 +51,16 @@ test("Urdu and dark mode reach the native styles at once, and after a restart", 
     await endApp();
     await openApp();
   }
+});
+
+test("the header and the tabs stay clear of the system's bars", async () => {
+  await activate();
+  const insets = { top: 24, bottom: 48, left: 0, right: 0 };
+  await fireEvent(screen.root, "insetsChange", { nativeEvent: { insets } });
+  expect(screen.container.queryAll(({ props }) => props.role === "main")[0]).toHaveStyle({
+    paddingTop: 24,
+  });
+  expect(inherited(screen.getByText("Home"), "marginBottom")).toBe(48);
 });
 
 test("every tab and list draws the sample company, with no class left unapplied", async () => {
