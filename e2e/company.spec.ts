@@ -1,13 +1,17 @@
 import { kuwaitDay } from "@driver-shifts/domain/calendar";
 import { expect, test } from "@playwright/test";
 import { readFile } from "node:fs/promises";
+import { require as load } from "tsx/cjs/api";
 import { Phone } from "./support/phone";
+
+// The server's test support is ES modules, which Playwright cannot load from a CommonJS package.
+const serverSupport = (path) => load(`../server/test/${path}.ts`, __filename);
 
 test("from an empty server to the month's export, by the command line and the app alone", async ({
   page,
 }) => {
-  const { runCommand } = await import("../server/test/serve/run-command");
-  const { Deployment } = await import("../server/test/support/deployment");
+  const { runCommand } = serverSupport("serve/run-command");
+  const { Deployment } = serverSupport("support/deployment");
   await using server = await Deployment.prepare();
   await server.start({ SERVE_WEB_APP: "true" });
   let key = server.operatorKey;
