@@ -46,6 +46,23 @@ describe("CSV", () => {
     expect(await payslips(file)).toEqual(CLEAN);
   });
 
+  test.each([
+    [
+      "windows-1256",
+      Buffer.concat([
+        Buffer.from("d1dee320c7e1e5c7cadd2cc7e1d4e5d12cd5c7dded20c7e1d1c7cac80a", "hex"),
+        Buffer.from(ROWS),
+      ]),
+    ],
+    ["utf-16", Buffer.from(`\ufeffرقم الهاتف,الشهر,صافي الراتب\n${ROWS}`, "utf16le")],
+  ] as const)(
+    "Arabic titles in %s are read once that encoding is named",
+    async (encoding, file) => {
+      await expect(payslips(file)).rejects.toThrow(encoding);
+      expect((await readTable(file, payslipLayout(REGISTER), { encoding })).items).toEqual(CLEAN);
+    },
+  );
+
   test("every problem is listed, by the row and column that a spreadsheet shows", async () => {
     const file = `"Two\nlines"\n\n${HEADER}50001234,2026-10,"325,750"\n,,\n99009900,2026-10,\n5000 1234,Oct 2026,1`;
     await expect(payslips(file)).rejects.toMatchObject({

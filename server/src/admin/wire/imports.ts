@@ -1,5 +1,6 @@
 import { month, name } from "@driver-shifts/domain/wire/values";
 import { z } from "zod";
+import { ENCODINGS } from "../../imports/file-text";
 import { DATE_ORDERS } from "../../imports/values/dates";
 import { invitedEmployeeSchema } from "./drivers";
 
@@ -10,6 +11,7 @@ export type ImportQuery = z.output<typeof importQuerySchema>;
 
 export const tableQuerySchema = importQuerySchema.extend({
   dateOrder: z.enum(DATE_ORDERS).optional().describe("How to read a date such as 03/04/2027."),
+  encoding: z.enum(ENCODINGS).optional().describe("Of a CSV file. The default is UTF-8."),
   sheet: name.optional().describe("The sheet to read, when several have the columns."),
 });
 export type TableQuery = z.output<typeof tableQuerySchema>;

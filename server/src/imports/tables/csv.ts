@@ -1,5 +1,5 @@
 import { CsvError, parse, type Options } from "csv-parse/sync";
-import { fileText } from "../file-text";
+import { fileText, type Encoding } from "../file-text";
 import {
   MAX_COLUMNS,
   MAX_CSV_CELLS,
@@ -13,6 +13,8 @@ import { isFilled, refuseTooManyRows, type Sheet, type SheetRow } from "./sheet"
 const SEPARATORS = [",", ";", "\t", "|"];
 const CELL_ENDS = new Set([...SEPARATORS, "\r", "\n"]);
 const MAX_RECORDS = MAX_ROWS_ABOVE_HEADER + 1 + MAX_IMPORT_ROWS;
+const ENCODING_ADVICE =
+  'In Excel, save it as "CSV UTF-8" or as .xlsx. Or import with --encoding windows-1256 (plain Arabic "CSV") or utf-16 ("Unicode Text").';
 
 function rowsOf(text: string, options: Options): SheetRow[] {
   const rows: SheetRow[] = [];
@@ -45,8 +47,12 @@ function tableIn(text: string): string {
 }
 
 /** The separator is the one under which the first rows look most like the header, which a title cannot mislead. */
-export function readCsv(bytes: Uint8Array, likeness: (rows: SheetRow[]) => number): Sheet {
-  const text = tableIn(fileText(bytes, 'In Excel, save it as "CSV UTF-8" or as .xlsx.'));
+export function readCsv(
+  bytes: Uint8Array,
+  likeness: (rows: SheetRow[]) => number,
+  encoding?: Encoding,
+): Sheet {
+  const text = tableIn(fileText(bytes, ENCODING_ADVICE, encoding));
   const top = { to: MAX_ROWS_ABOVE_HEADER + 1, skip_records_with_error: true };
   const scores = SEPARATORS.map((delimiter) =>
     likeness(rowsOf(text.slice(0, MAX_ROW_LENGTH), { ...top, delimiter })),

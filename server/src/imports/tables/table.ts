@@ -1,4 +1,5 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
+import type { Encoding } from "../file-text";
 import { MAX_IMPORT_ROWS, MAX_PROBLEMS_SHOWN } from "../limits";
 import { refuseFile } from "../problems";
 import { orderOfDates, type DateOrder } from "../values/dates";
@@ -16,6 +17,7 @@ const totalWord = vocabulary({
 
 interface TableOptions {
   sheet?: string;
+  encoding?: Encoding;
   dateOrder?: DateOrder;
 }
 
@@ -29,7 +31,7 @@ export async function readTable<Item>(
   const finder = new HeaderFinder(columns);
   const sheets = isWorkbook(bytes)
     ? await readWorkbook(bytes)
-    : [readCsv(bytes, (rows) => finder.likeness(rows))];
+    : [readCsv(bytes, (rows) => finder.likeness(rows), options.encoding)];
   const { sheet, header } = finder.find(sheets, options.sheet);
   const cellOf = ({ cells }: SheetRow, field: string): string =>
     cells[header.places.get(field)?.[0] ?? -1] ?? "";

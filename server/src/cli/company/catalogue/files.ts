@@ -4,7 +4,8 @@ import { file, id, month, SCOPE, text, word } from "../inputs";
 import { download, importFile, printImport } from "../transfers";
 
 const TABLE = {
-  file: file("<file>", "CSV in UTF-8, or .xlsx"),
+  file: file("<file>", "CSV or .xlsx"),
+  encoding: text("--encoding <name>", "utf-8, windows-1256 or utf-16 (default: utf-8)"),
   sheet: text("--sheet <name>", "the sheet to read, when several have the columns"),
 };
 const DATED = {
