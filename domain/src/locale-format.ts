@@ -69,7 +69,8 @@ function createFormat(locale: string): LocaleFormat {
       minimumFractionDigits: 3,
       maximumFractionDigits: 3,
     });
-    return (kwd) => format(toFils(kwd) / FILS_PER_DINAR);
+    // With a no-break space, large text would break inside the number instead.
+    return (kwd) => format(toFils(kwd) / FILS_PER_DINAR).replace("\u00a0", " ");
   };
   const dateStyle = (options: Intl.DateTimeFormatOptions): LocaleFormat["date"] => {
     let formatter: Intl.DateTimeFormat | undefined;

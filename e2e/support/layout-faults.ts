@@ -31,6 +31,15 @@ function measure({ rawKey, smallest }) {
       .join("");
     if (text.trim() === "" || element.matches("textarea, span")) continue;
     if (new RegExp(rawKey).test(text)) faults.push(`raw key: ${text}`);
+    for (const { 0: number, index } of (element.firstChild.data ?? "").matchAll(
+      /\p{Nd}([.,٫٬:]?\p{Nd})+/gu,
+    )) {
+      const range = new Range();
+      range.setStart(element.firstChild, index);
+      range.setEnd(element.firstChild, index + number.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+        faults.push(`number broken in two: ${text}`);
+    }
     const parent = element.parentElement.getBoundingClientRect();
     const spills =
       box.left < parent.left - 1 || box.right > parent.right + 1 || box.bottom > parent.bottom + 1;

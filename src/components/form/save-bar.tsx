@@ -21,7 +21,7 @@ export function SaveBar({
   return (
     <>
       {form.saveFailed && <Notice tone="bad" title={t("form.notSaved")} />}
-      {form.needsAttention && <Remark tone="bad" text={t("form.needsAttention")} />}
+      {form.needsAttention && <Remark inFooter tone="bad" text={t("form.needsAttention")} />}
       <Button
         label={label ?? t("action.save")}
         icon={icon}

@@ -30,7 +30,7 @@ export function ShiftFormScreen<Typed extends FieldValues, Understood>({
   const { t } = useTranslation();
   // Until the system has prompted, the promise stands by the button, where it cannot be missed.
   const hasPrompted = useSettings((settings) => settings.askedForLocation);
-  const promise = <Remark icon={MapPin} text={t("shift.locationNote")} />;
+  const promise = <Remark inFooter={!hasPrompted} icon={MapPin} text={t("shift.locationNote")} />;
   return (
     <Screen
       {...heading}

@@ -53,7 +53,7 @@ export function Input({
         {...props}
       />
       {unit !== undefined && (
-        <Text variant="strong" ink="muted" className="shrink-0">
+        <Text variant="segment" ink="muted" className="shrink-0">
           {unit}
         </Text>
       )}

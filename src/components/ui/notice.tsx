@@ -52,10 +52,13 @@ export function Remark({
   tone = "muted",
   icon = ICONS[tone],
   text,
+  inFooter = false,
 }: {
   tone?: Tone;
   icon?: LucideIcon;
   text: string;
+  /** Large text there would leave no room for the form above the keyboard. */
+  inFooter?: boolean;
 }): ReactElement {
   return (
     <View
@@ -63,7 +66,7 @@ export function Remark({
       className="max-w-full flex-row items-center gap-1.5"
     >
       <Icon icon={icon} ink={tone} size={16} />
-      <Text variant="small" ink={tone}>
+      <Text variant={inFooter ? "caption" : "small"} ink={tone}>
         {text}
       </Text>
     </View>

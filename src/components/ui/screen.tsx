@@ -71,7 +71,7 @@ export function Frame({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="small" ink="muted">
+            <Text variant="caption" ink="muted">
               {subtitle}
             </Text>
           )}

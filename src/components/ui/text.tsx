@@ -17,12 +17,13 @@ const VARIANTS = {
   label: ["text-sm", "bold"],
   small: ["text-sm", "regular"],
   bar: ["text-[22px]", "bold"],
+  caption: ["text-[14px]", "regular"],
   segment: ["text-[15px]", "bold"],
   tab: ["text-[12px]", "bold"],
 } satisfies Record<string, [string, Weight]>;
 
 /** These are large already, or sit in bars that must leave room for the content. */
-const BARELY_SCALED = new Set(["figure", "bar", "segment", "tab"]);
+const BARELY_SCALED = new Set(["figure", "bar", "caption", "segment", "tab"]);
 
 /** Nastaliq's space is too narrow to part numbers or Latin words, so beside those it is doubled. */
 const SPACE_BY_LATIN = / (?=[\w\u2066\u2068])|(?<=[\w\u2069]) /g;
