@@ -27,7 +27,7 @@
       }
       /* The tabs behind the one showing need not be painted. */
       [inert] {
-        visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
     <script>

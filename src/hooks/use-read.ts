@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import type { ResourceName, Resources } from "@/services/reads/resources";
+import { useAfterFocus } from "./use-after-focus";
 import { useWorkspace } from "./use-workspace";
 
 export interface Read<Value> {
@@ -27,7 +27,13 @@ export interface Refresh {
 export function useRefresh(names: readonly ResourceName[]): Refresh {
   const workspace = useWorkspace();
   const [isRefreshing, setRefreshing] = useState(false);
-  useFocusEffect(useCallback(() => void workspace.refresh(names), [workspace, names]));
+  // Zones are large and seldom change, so they wait for a launch or a request.
+  useAfterFocus(
+    useCallback(
+      () => void workspace.refresh(names.filter((name) => name !== "zones")),
+      [workspace, names],
+    ),
+  );
   return {
     isRefreshing,
     refresh: () => {

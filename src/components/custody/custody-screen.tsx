@@ -68,7 +68,7 @@ function FormSheet({
   return list === "expenses" ? <ExpenseForm shown={shown} /> : <SupplyForm shown={shown} />;
 }
 
-export function CustodyScreen(): ReactElement {
+export const CustodyScreen = memo(function CustodyScreen(): ReactElement {
   const { t } = useTranslation();
   const [showing, show] = useState<CustodyList>("expenses");
   const list = useRecords(showing);
@@ -127,4 +127,4 @@ export function CustodyScreen(): ReactElement {
       <RecordSheet name="supply">{(id) => <FormSheet list="supplies" id={id} />}</RecordSheet>
     </>
   );
-}
+});

@@ -9,6 +9,9 @@ import { useToday } from "@/hooks/use-clock";
 import { useDriver } from "@/hooks/use-driver";
 import { useMaintenance } from "@/hooks/use-vehicle";
 
+const openPay = (): void => router.navigate("/pay");
+const openVehicle = (): void => router.navigate("/vehicle");
+
 export const Alerts = memo(function Alerts(): ReactElement | null {
   const { t } = useTranslation();
   const documents = documentStatuses(useDriver(), useToday()).filter(
@@ -20,14 +23,10 @@ export const Alerts = memo(function Alerts(): ReactElement | null {
   return (
     <Section title={t("home.alerts")}>
       {documents.map((document) => (
-        <DocumentRow
-          key={document.kind}
-          document={document}
-          onPress={() => router.navigate("/pay")}
-        />
+        <DocumentRow key={document.kind} document={document} onPress={openPay} />
       ))}
       {tasks.map((task) => (
-        <MaintenanceRow key={task.task} {...task} onPress={() => router.navigate("/vehicle")} />
+        <MaintenanceRow key={task.task} {...task} onPress={openVehicle} />
       ))}
     </Section>
   );

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DeletionBanner } from "@/components/profile/deletion";
 import { NoShifts, ShiftRow } from "@/components/shift/shift-row";
@@ -53,7 +53,7 @@ function Day({ state, figures, shifts, vehicle }: WorkingDay): ReactElement {
   );
 }
 
-export function HomeScreen(): ReactElement {
+export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { format } = useLook();
   const [name = ""] = useDriver().fullName.split(" ");
@@ -86,4 +86,4 @@ export function HomeScreen(): ReactElement {
       {day ? <Day {...day} /> : <NotLoaded problem={problem} onRetry={refresh.refresh} />}
     </Screen>
   );
-}
+});

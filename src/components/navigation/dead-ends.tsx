@@ -1,5 +1,5 @@
-import { router, useFocusEffect, type ErrorBoundaryProps } from "expo-router";
-import type { ReactElement } from "react";
+import { router, useIsFocused, type ErrorBoundaryProps } from "expo-router";
+import { useLayoutEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Empty } from "@/components/ui/empty-state";
@@ -12,7 +12,10 @@ export function goHome(): void {
 
 /** For a screen whose work is done, or that no longer applies. */
 export function LeaveForHome(): null {
-  useFocusEffect(goHome);
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (isFocused) goHome();
+  }, [isFocused]);
   return null;
 }
 

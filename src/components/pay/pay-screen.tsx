@@ -1,5 +1,5 @@
 import { documentStatuses } from "@driver-shifts/domain/expiry";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NotificationsBlocked } from "@/components/profile/settings";
 import { RequestsLink } from "@/components/requests/requests-link";
@@ -15,7 +15,7 @@ import { PayslipRow } from "./payslip-row";
 
 const READS = ["driver", "payslips"] as const;
 
-export function PayScreen(): ReactElement {
+export const PayScreen = memo(function PayScreen(): ReactElement {
   const { t } = useTranslation();
   const documents = documentStatuses(useDriver(), useToday());
   return (
@@ -41,4 +41,4 @@ export function PayScreen(): ReactElement {
       empty={<Empty icon={FileText} title={t("pay.none")} message={t("pay.noneHelp")} />}
     />
   );
-}
+});

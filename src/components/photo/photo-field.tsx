@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,7 +9,6 @@ import { IconTile, Spinner } from "@/components/ui/icon";
 import { Camera, Trash } from "@/components/ui/icons";
 import { Text } from "@/components/ui/text";
 import { useCamera } from "@/hooks/use-camera";
-import { classes } from "@/lib/classes";
 import { CameraTrouble } from "./camera-trouble";
 import { Photo } from "./photo";
 
@@ -44,7 +44,7 @@ export function PhotoField<Typed extends FieldValues, Understood>(
         <Pressable
           role="button"
           disabled={busy}
-          className={classes(
+          className={clsx(
             "items-center justify-center gap-2 rounded-lg border-2 border-dashed bg-card p-3 active:bg-raised",
             optional ? "min-h-28" : "min-h-40",
             problem ? "border-bad" : "border-outline",

@@ -1,6 +1,6 @@
 import { DAY_MS, toIso } from "@driver-shifts/domain/calendar";
 import { DELETION_GRACE_DAYS } from "@driver-shifts/domain/limits";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { UserX } from "@/components/ui/icons";
@@ -9,7 +9,7 @@ import { useDriver } from "@/hooks/use-driver";
 import { useSave } from "@/hooks/use-save";
 import { accountChange } from "@/services/outbox/changes";
 
-export function DeletionBanner(): ReactElement | null {
+export const DeletionBanner = memo(function DeletionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { id, deletionRequestedAt } = useDriver();
   const save = useSave();
@@ -30,7 +30,7 @@ export function DeletionBanner(): ReactElement | null {
       />
     </Notice>
   );
-}
+});
 
 export function DeletionRequest(): ReactElement {
   const { t } = useTranslation();

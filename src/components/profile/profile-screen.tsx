@@ -1,6 +1,6 @@
 import { isolated, leftToRight } from "@driver-shifts/domain/locale-format";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RequestsLink } from "@/components/requests/requests-link";
@@ -13,7 +13,7 @@ import { useDriver } from "@/hooks/use-driver";
 import { groupedPhone } from "@/lib/grouped-phone";
 import { Settings } from "./settings";
 
-export function ProfileScreen(): ReactElement {
+export const ProfileScreen = memo(function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { fullName, companyName, phone } = useDriver();
   return (
@@ -40,4 +40,4 @@ export function ProfileScreen(): ReactElement {
       <Settings />
     </Screen>
   );
-}
+});

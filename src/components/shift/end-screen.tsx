@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { LeaveForHome } from "@/components/navigation/dead-ends";
 import { Square } from "@/components/ui/icons";
 import { useDraftForm } from "@/hooks/use-draft-form";
-import { usePlace } from "@/hooks/use-place";
+import { useFindPlace } from "@/hooks/use-place";
 import { useRecords } from "@/hooks/use-records";
 import { recordChange } from "@/services/outbox/changes";
 import type { Shown } from "@/services/reads/overlay";
@@ -18,7 +18,7 @@ import { ShiftFormScreen } from "./shift-form-screen";
 
 function EndForm({ record: shift, onServer }: Shown<Shift>): ReactElement {
   const { t } = useTranslation();
-  const { isLocating, findPlace } = usePlace();
+  const findPlace = useFindPlace();
   const form = useDraftForm({
     name: "end",
     basis: shift.id,
@@ -42,7 +42,6 @@ function EndForm({ record: shift, onServer }: Shown<Shift>): ReactElement {
       action={t("shift.end")}
       icon={Square}
       form={form}
-      isLocating={isLocating}
     >
       <CorrectStartButton shift={shift} />
       <EndFields

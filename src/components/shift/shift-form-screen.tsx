@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { FormProvider, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DemoPosition } from "@/components/demo/demo-notices";
@@ -7,6 +7,7 @@ import { MapPin, type LucideIcon } from "@/components/ui/icons";
 import { Remark } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import type { DraftForm } from "@/hooks/use-draft-form";
+import { useDialog } from "@/store/dialog";
 import { useSettings } from "@/store/settings";
 
 interface ShiftFormScreenProps<Typed extends FieldValues, Understood> extends PropsWithChildren {
@@ -15,7 +16,6 @@ interface ShiftFormScreenProps<Typed extends FieldValues, Understood> extends Pr
   action: string;
   icon: LucideIcon;
   form: DraftForm<Typed, Understood>;
-  isLocating: boolean;
 }
 
 /** The frame that Start and End share: one screen, and one button that also takes the location. */
@@ -23,13 +23,14 @@ export function ShiftFormScreen<Typed extends FieldValues, Understood>({
   action,
   icon,
   form,
-  isLocating,
   children,
   ...heading
 }: ShiftFormScreenProps<Typed, Understood>): ReactElement {
   const { t } = useTranslation();
+  const isAsking = useDialog(({ open }) => open !== null);
+  const isLocating = form.isSaving && !isAsking;
   // Until the system has prompted, the promise stands by the button, where it cannot be missed.
-  const hasPrompted = useSettings((settings) => settings.askedForLocation);
+  const [hasPrompted] = useState(() => useSettings.getState().askedForLocation);
   const promise = <Remark inFooter={!hasPrompted} icon={MapPin} text={t("shift.locationNote")} />;
   return (
     <Screen

@@ -7,7 +7,7 @@ import { LeaveForHome } from "@/components/navigation/dead-ends";
 import { Play } from "@/components/ui/icons";
 import { vehicleText } from "@/components/vehicle/vehicle-words";
 import { useDraftForm } from "@/hooks/use-draft-form";
-import { usePlace } from "@/hooks/use-place";
+import { useFindPlace } from "@/hooks/use-place";
 import { useWorkingDay } from "@/hooks/use-working-day";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { recordChange } from "@/services/outbox/changes";
@@ -18,7 +18,7 @@ import { ShiftFormScreen } from "./shift-form-screen";
 function StartForm({ vehicle, basis }: { vehicle: Vehicle; basis: string }): ReactElement {
   const { t } = useTranslation();
   const { driver } = useWorkspace();
-  const { isLocating, findPlace } = usePlace();
+  const findPlace = useFindPlace();
   const startFloorKm = vehicle.currentOdometerKm;
   const form = useDraftForm({
     name: "start",
@@ -45,7 +45,6 @@ function StartForm({ vehicle, basis }: { vehicle: Vehicle; basis: string }): Rea
       action={t("shift.start")}
       icon={Play}
       form={form}
-      isLocating={isLocating}
     >
       <StartFields floorKm={startFloorKm} autoFocus={!form.wasRestored} />
     </ShiftFormScreen>

@@ -1,6 +1,6 @@
 import { toIso } from "@driver-shifts/domain/calendar";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CircleAlert, CloudCheck, CloudOff, CloudUpload } from "@/components/ui/icons";
 import { Pill } from "@/components/ui/pill";
@@ -8,7 +8,11 @@ import { Row } from "@/components/ui/row";
 import { useIsOffline, useSyncStatus } from "@/hooks/use-outbox";
 
 /** The pending count, when the last sync was, and whether the phone is offline. */
-export function SyncRow({ opensOutbox = false }: { opensOutbox?: boolean }): ReactElement {
+export const SyncRow = memo(function SyncRow({
+  opensOutbox = false,
+}: {
+  opensOutbox?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const { pending, needsDriver, lastSyncAt } = useSyncStatus();
   const isOffline = useIsOffline();
@@ -25,7 +29,7 @@ export function SyncRow({ opensOutbox = false }: { opensOutbox?: boolean }): Rea
       {isOffline && <Pill icon={CloudOff} label={t("sync.offline")} />}
     </Row>
   );
-}
+});
 
 /** Tells of a failed or refused entry where the driver is looking at the records themselves. */
 export function SyncTrouble(): ReactElement | null {

@@ -1,8 +1,8 @@
+import { clsx } from "clsx";
 import { vars } from "nativewind";
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { useLook } from "@/hooks/use-look";
-import { classes } from "@/lib/classes";
 import { PALETTES, type Palette } from "@/theme/palettes";
 
 function variablesOf(palette: Palette): ReturnType<typeof vars> {
@@ -23,7 +23,7 @@ export function Canvas({
   const inBrowser = { dir: direction };
   return (
     <View {...inBrowser} className="flex-1" style={[VARIABLES[mode], { direction }]}>
-      <View className={classes("flex-1", className)}>{children}</View>
+      <View className={clsx("flex-1", className)}>{children}</View>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Language } from "@driver-shifts/domain/wire/driver";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { classes } from "@/lib/classes";
 import { Icon } from "./icon";
 import type { LucideIcon } from "./icons";
 import { Text } from "./text";
@@ -38,7 +38,7 @@ export function Choice<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={chosen}
-            className={classes(
+            className={clsx(
               "min-h-12 min-w-20 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-md border px-2.5 py-1 active:opacity-70",
               !chosen
                 ? "border-line bg-card"

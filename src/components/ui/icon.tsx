@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
+import { clsx } from "clsx";
+import { memo, type ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useLook } from "@/hooks/use-look";
-import { classes } from "@/lib/classes";
 import { TINT_CLASSES, type Ink, type Tone } from "@/theme/tones";
 import { ArrowLeft, ChevronRight, LogOut, type LucideIcon } from "./icons";
 
@@ -15,7 +15,7 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   ink = "ink",
   size = 20,
@@ -28,7 +28,7 @@ export function Icon({
       <Glyph color={palette[ink]} fill={filled ? palette[ink] : "none"} size={size} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -36,10 +36,14 @@ interface IconTileProps {
   large?: boolean;
 }
 
-export function IconTile({ icon, tone = "muted", large = false }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = "muted",
+  large = false,
+}: IconTileProps): ReactElement {
   return (
     <View
-      className={classes(
+      className={clsx(
         "items-center justify-center",
         large ? "size-14 rounded-lg" : "size-10 rounded-md",
         TINT_CLASSES[tone],
@@ -48,7 +52,7 @@ export function IconTile({ icon, tone = "muted", large = false }: IconTileProps)
       <Icon icon={icon} ink={tone} size={large ? 28 : 20} />
     </View>
   );
-}
+});
 
 export function Spinner({ ink = "muted" }: { ink?: Ink }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
+import { clsx } from "clsx";
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
-import { classes } from "@/lib/classes";
 import { TINT_CLASSES, type Tone } from "@/theme/tones";
 import { Icon } from "./icon";
 import { CircleAlert, CircleCheck, Info, TriangleAlert, type LucideIcon } from "./icons";
@@ -31,7 +31,7 @@ export function Notice({
   return (
     <View
       role={tone === "bad" || tone === "warn" ? "alert" : undefined}
-      className={classes("gap-2 rounded-md p-3", TINT_CLASSES[tone])}
+      className={clsx("gap-2 rounded-md p-3", TINT_CLASSES[tone])}
     >
       <View className="flex-row items-center gap-2.5">
         <Icon icon={icon} ink={tone} />

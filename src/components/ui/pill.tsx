@@ -1,6 +1,6 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { classes } from "@/lib/classes";
 import { TINT_CLASSES, type Tone } from "@/theme/tones";
 import { Icon } from "./icon";
 import type { LucideIcon } from "./icons";
@@ -15,7 +15,7 @@ interface PillProps {
 export function Pill({ label, tone = "muted", icon }: PillProps): ReactElement {
   return (
     <View
-      className={classes(
+      className={clsx(
         "max-w-full flex-row items-center gap-1 rounded-sm px-2 py-0.5",
         TINT_CLASSES[tone],
       )}

@@ -1,9 +1,9 @@
 import { directionOf } from "@driver-shifts/domain/locale-format";
 import type { Language } from "@driver-shifts/domain/wire/driver";
-import type { ReactElement } from "react";
+import { clsx } from "clsx";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { useLook } from "@/hooks/use-look";
-import { classes } from "@/lib/classes";
 import { INK_CLASSES, type Ink } from "@/theme/tones";
 import { fontFamily, TYPEFACES, type Weight } from "@/theme/typefaces";
 
@@ -37,7 +37,7 @@ interface TextProps extends Omit<NativeTextProps, "style"> {
   className?: string;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   ink = "ink",
   language,
@@ -53,7 +53,7 @@ export function Text({
   const leading = variant === "figure" ? "leading-[1.2]" : TYPEFACES[script].leading;
   return (
     <NativeText
-      className={classes("max-w-full shrink", size, leading, INK_CLASSES[ink], className)}
+      className={clsx("max-w-full shrink", size, leading, INK_CLASSES[ink], className)}
       style={{
         fontFamily: fontFamily(script, weight),
         writingDirection: directionOf(script),
@@ -67,4 +67,4 @@ export function Text({
         : children}
     </NativeText>
   );
-}
+});

@@ -1,6 +1,6 @@
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { classes } from "@/lib/classes";
 import { Card } from "./card";
 import { Text } from "./text";
 
@@ -29,7 +29,7 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps): ReactEl
           </Text>
         </View>
         <View
-          className={classes(
+          className={clsx(
             "w-12 rounded-full p-1",
             value ? "items-end bg-accent" : "items-start bg-outline",
           )}

@@ -1,6 +1,6 @@
 import type { MaintenanceTask } from "@driver-shifts/domain/maintenance";
 import type { TFunction } from "i18next";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Section } from "@/components/ui/card";
 import { Wrench } from "@/components/ui/icons";
@@ -26,7 +26,7 @@ function taskName(t: TFunction, task: string): string {
   return common ? t(`task.${common}`) : task;
 }
 
-export function MaintenanceRow({
+export const MaintenanceRow = memo(function MaintenanceRow({
   task,
   state,
   remainingKm: km,
@@ -54,7 +54,7 @@ export function MaintenanceRow({
       onPress={onPress}
     />
   );
-}
+});
 
 export function MaintenanceSection(): ReactElement | null {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { isolated } from "@driver-shifts/domain/locale-format";
 import type { FaultReport } from "@driver-shifts/domain/wire/fault";
 import type { Inspection } from "@driver-shifts/domain/wire/inspection";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StatusPill, SyncPill } from "@/components/sync/pills";
 import { ClipboardCheck, TriangleAlert } from "@/components/ui/icons";
@@ -46,7 +46,10 @@ export function InspectionPills({
   );
 }
 
-export function ReportRow({ record, syncState }: Shown<FaultReport | Inspection>): ReactElement {
+export const ReportRow = memo(function ReportRow({
+  record,
+  syncState,
+}: Shown<FaultReport | Inspection>): ReactElement {
   const { format } = useLook();
   const day = format.shortDate(record.createdAt);
   return "items" in record ? (
@@ -68,4 +71,4 @@ export function ReportRow({ record, syncState }: Shown<FaultReport | Inspection>
       <FaultPills record={record} syncState={syncState} />
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SyncTrouble } from "@/components/sync/sync-row";
 import { Button } from "@/components/ui/button";
@@ -8,7 +8,7 @@ import { Choice } from "@/components/ui/choice";
 import { Empty } from "@/components/ui/empty-state";
 import { ClipboardCheck, Wrench } from "@/components/ui/icons";
 import { ListScreen } from "@/components/ui/list-screen";
-import { useRefresh } from "@/hooks/use-read";
+import { useRead, useRefresh } from "@/hooks/use-read";
 import { useRecords } from "@/hooks/use-records";
 import { useVehicle } from "@/hooks/use-vehicle";
 import { MaintenanceSection } from "./maintenance";
@@ -19,9 +19,18 @@ const LISTS = ["faults", "inspections"] as const;
 const READS = ["vehicle", "maintenanceRules", "maintenanceRecords", ...LISTS] as const;
 const WORDS = { faults: "fault", inspections: "inspection" } as const;
 
-export function VehicleScreen(): ReactElement {
-  const { t } = useTranslation();
+function VehicleCard(): ReactElement | null {
   const vehicle = useVehicle().value;
+  return vehicle === undefined ? null : (
+    <Card hero>
+      <VehicleSummary vehicle={vehicle} />
+    </Card>
+  );
+}
+
+export const VehicleScreen = memo(function VehicleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const vehicle = useRead("vehicle").value;
   const [showing, show] = useState<(typeof LISTS)[number]>("faults");
   return (
     <ListScreen
@@ -31,11 +40,7 @@ export function VehicleScreen(): ReactElement {
       header={
         <>
           <SyncTrouble />
-          {vehicle !== undefined && (
-            <Card hero>
-              <VehicleSummary vehicle={vehicle} />
-            </Card>
-          )}
+          <VehicleCard />
           <MaintenanceSection />
           <Section title={t("vehicle.history")}>
             <Choice
@@ -76,4 +81,4 @@ export function VehicleScreen(): ReactElement {
       }
     />
   );
-}
+});

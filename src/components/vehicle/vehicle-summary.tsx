@@ -1,13 +1,17 @@
 import { leftToRight } from "@driver-shifts/domain/locale-format";
 import type { Vehicle } from "@driver-shifts/domain/wire/vehicle";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Car, Motorbike, Truck, Van } from "@/components/ui/icons";
 import { RowBody } from "@/components/ui/row";
 
 const ICONS = { motorbike: Motorbike, car: Car, van: Van, truck: Truck };
 
-export function VehicleSummary({ vehicle }: { vehicle: Vehicle | null }): ReactElement {
+export const VehicleSummary = memo(function VehicleSummary({
+  vehicle,
+}: {
+  vehicle: Vehicle | null;
+}): ReactElement {
   const { t } = useTranslation();
   if (!vehicle)
     return (
@@ -21,4 +25,4 @@ export function VehicleSummary({ vehicle }: { vehicle: Vehicle | null }): ReactE
       detail={t(`vehicle.${vehicle.type}`)}
     />
   );
-}
+});
