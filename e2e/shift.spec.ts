@@ -24,7 +24,7 @@ test("a night shift stays active across a restart and midnight, and a second sta
 
   await page.clock.setSystemTime(`${yesterday}T07:10:00+03:00`);
   await page.reload();
-  await phone.sees("Active since 18:30", /^12:(39|40) hours so far$/);
+  await phone.sees("Active since 18:30", /^12 h (39|40) min$/);
   await phone.endShift("12140");
   await phone.sees("140 km");
   await phone.tap("Done");
@@ -86,6 +86,7 @@ test("a whole shift asks for the location exactly twice, and shows both results"
   await context.setGeolocation(OUTSIDE);
   await phone.endShift();
   await phone.sees("Inside Shuwaikh depot", "Outside company area — this will be flagged", "Sent");
+  await expect(phone.text(/^Outside company area — /)).toBeInViewport({ ratio: 1 });
   expect(await page.evaluate("fixes")).toEqual(["getCurrentPosition", "getCurrentPosition"]);
 });
 

@@ -2,7 +2,7 @@ import { sumKwd } from "@driver-shifts/domain/money";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Rule } from "@/components/ui/card";
-import { BigFigure, Fact } from "@/components/ui/figures";
+import { Fact, Figure } from "@/components/ui/figures";
 import { useLook } from "@/hooks/use-look";
 import { useEntries } from "@/hooks/use-outbox";
 import { useRead } from "@/hooks/use-read";
@@ -19,10 +19,9 @@ export function BalanceCard(): ReactElement | null {
   const pendingKwd = sumKwd(balance.pendingExpenses.map(({ amountKwd }) => amountKwd));
   return (
     <Card hero className="gap-2">
-      <BigFigure
+      <Figure
         label={t("custody.balance")}
-        value={format.amount(balance.balanceKwd)}
-        unit={t("unit.kwd")}
+        text={`${format.amount(balance.balanceKwd)} ${t("unit.kwd")}`}
       />
       <Rule />
       <Fact label={t("custody.issued")} value={format.amount(balance.issuedKwd)} />

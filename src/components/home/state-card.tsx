@@ -7,6 +7,7 @@ import { CorrectStartButton } from "@/components/shift/correct-screen";
 import { durationText, hoursText } from "@/components/shift/shift-words";
 import { ZoneResult } from "@/components/shift/zone-result";
 import { Card, Rule } from "@/components/ui/card";
+import { Figure } from "@/components/ui/figures";
 import { Remark } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { VehicleSummary } from "@/components/vehicle/vehicle-summary";
@@ -15,11 +16,7 @@ import { useLook } from "@/hooks/use-look";
 
 function Running({ startAt }: { startAt: string }): ReactElement {
   const { t } = useTranslation();
-  const { format } = useLook();
   const minutes = useClock((now) => minutesWorked(startAt, now));
-  const [hours, tens, units] = [minutes / 60, (minutes % 60) / 10, minutes % 10].map((part) =>
-    format.number(Math.floor(part)),
-  );
   return (
     <View>
       <View className="flex-row items-center gap-2">
@@ -28,12 +25,7 @@ function Running({ startAt }: { startAt: string }): ReactElement {
           {t("home.activeSince", { at: startAt })}
         </Text>
       </View>
-      <Text variant="figure" role="timer" aria-label={durationText(t, minutes)}>
-        {`${hours}:${tens}${units} `}
-        <Text variant="strong" ink="muted">
-          {t("home.elapsed")}
-        </Text>
-      </Text>
+      <Figure text={durationText(t, minutes)} />
     </View>
   );
 }

@@ -42,10 +42,10 @@ export function ShiftFormScreen<Typed extends FieldValues, Understood>({
         </>
       }
     >
+      <DemoPosition />
       <RestoredNotice form={form} />
       <FormProvider {...form.fields}>{children}</FormProvider>
       {hasPrompted && promise}
-      <DemoPosition />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { distanceKm } from "@driver-shifts/domain/odometer";
-import type { Shift, ZoneOutcome } from "@driver-shifts/domain/wire/shift";
-import type { ZoneName } from "@driver-shifts/domain/wire/zone";
+import type { Shift } from "@driver-shifts/domain/wire/shift";
 import { minutesWorked } from "@driver-shifts/domain/working-day";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { goHome, MissingScreen } from "@/components/navigation/dead-ends";
@@ -12,7 +11,7 @@ import { SyncPill } from "@/components/sync/pills";
 import { SyncRow } from "@/components/sync/sync-row";
 import { Button } from "@/components/ui/button";
 import { Card, Rule, Wrap } from "@/components/ui/card";
-import { BigFigure, Fact } from "@/components/ui/figures";
+import { Fact, Figure } from "@/components/ui/figures";
 import { Flag, Square } from "@/components/ui/icons";
 import { Notice, Remark } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
@@ -24,25 +23,14 @@ import { CorrectStartButton } from "./correct-screen";
 import { durationText } from "./shift-words";
 import { ZoneResult } from "./zone-result";
 
-interface MomentProps {
+interface MomentProps extends PropsWithChildren {
   title: string;
   km: number;
   photoId: string;
   photoLabel: string;
-  outcome: ZoneOutcome;
-  zone: ZoneName | null;
-  firstTypedKm?: number | null;
 }
 
-function Moment({
-  title,
-  km,
-  photoId,
-  photoLabel,
-  outcome,
-  zone,
-  firstTypedKm = null,
-}: MomentProps): ReactElement {
+function Moment({ title, km, photoId, photoLabel, children }: MomentProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
@@ -55,8 +43,7 @@ function Moment({
         </View>
         <PhotoLink photoId={photoId} label={photoLabel} className="h-16 w-24" />
       </Wrap>
-      {firstTypedKm !== null && <Remark text={t("shift.firstTyped", { km: firstTypedKm })} />}
-      <ZoneResult outcome={outcome} zone={zone} />
+      {children}
     </Card>
   );
 }
@@ -73,7 +60,7 @@ function Totals({ record: shift, syncState }: Shown<Shift>): ReactElement {
             {t(shift.status === "active" ? "shift.active" : "shift.notEnded")}
           </Text>
         ) : (
-          <BigFigure label={t("shift.distance")} value={format.number(km)} unit={t("unit.km")} />
+          <Figure label={t("shift.distance")} text={t("unit.distance", { km })} />
         )}
         <SyncPill state={syncState} />
       </Wrap>
@@ -102,7 +89,16 @@ export function SummaryScreen({ id, justEnded }: { id: string; justEnded: boolea
   const shown = useRecord("shifts", id);
   if (!shown) return <MissingScreen />;
   const { record: shift } = shown;
-  const { endAt, endOdometerKm, slipPhotoId, endZoneOutcome } = shift;
+  const {
+    endAt,
+    endOdometerKm,
+    slipPhotoId,
+    endZoneOutcome,
+    originalStartOdometerKm: firstTypedKm,
+  } = shift;
+  const endResult = endZoneOutcome && <ZoneResult outcome={endZoneOutcome} zone={shift.endZone} />;
+  // A warning about the place must be seen without scrolling.
+  const warnsFirst = justEnded && endZoneOutcome !== "inside" && endZoneOutcome !== "no_zones";
 
   const footer =
     endAt === null ? (
@@ -117,31 +113,29 @@ export function SummaryScreen({ id, justEnded }: { id: string; justEnded: boolea
 
   return (
     <Screen title={t("shift.summary")} subtitle={format.weekdayDate(shift.startAt)} footer={footer}>
+      {warnsFirst && endResult}
       <Totals {...shown} />
       {(justEnded || shown.syncState !== "synced") && <SyncRow opensOutbox />}
       <Moment
         title={t("shift.atStart", { at: shift.startAt })}
         km={shift.startOdometerKm}
-        firstTypedKm={shift.originalStartOdometerKm}
         photoId={shift.startPhotoId}
         photoLabel={t("shift.odometerPhoto")}
-        outcome={shift.startZoneOutcome}
-        zone={shift.startZone}
-      />
+      >
+        {firstTypedKm !== null && <Remark text={t("shift.firstTyped", { km: firstTypedKm })} />}
+        <ZoneResult outcome={shift.startZoneOutcome} zone={shift.startZone} />
+      </Moment>
       <CorrectStartButton shift={shift} />
-      {endAt !== null &&
-        endOdometerKm !== null &&
-        slipPhotoId !== null &&
-        endZoneOutcome !== null && (
-          <Moment
-            title={t("shift.atEnd", { at: endAt })}
-            km={endOdometerKm}
-            photoId={slipPhotoId}
-            photoLabel={t("shift.slipPhoto")}
-            outcome={endZoneOutcome}
-            zone={shift.endZone}
-          />
-        )}
+      {endAt !== null && endOdometerKm !== null && slipPhotoId !== null && (
+        <Moment
+          title={t("shift.atEnd", { at: endAt })}
+          km={endOdometerKm}
+          photoId={slipPhotoId}
+          photoLabel={t("shift.slipPhoto")}
+        >
+          {!warnsFirst && endResult}
+        </Moment>
+      )}
       {shift.flags.length > 0 && (
         <Notice
           tone="warn"

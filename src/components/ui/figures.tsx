@@ -9,18 +9,27 @@ interface Labelled {
   value: string;
 }
 
-/** The one large number on a screen. */
-export function BigFigure({ label, value, unit }: Labelled & { unit: string }): ReactElement {
+const HAS_DIGIT = /[0-9٠-٩০-৯]/;
+
+/** The one large figure on a screen. Its numbers are big, and its units small. */
+export function Figure({ label, text }: { label?: string; text: string }): ReactElement {
   return (
     <View>
-      <Text variant="label" ink="muted">
-        {label}
-      </Text>
-      <Text variant="figure">
-        {value}{" "}
-        <Text variant="subheading" ink="muted">
-          {unit}
+      {label !== undefined && (
+        <Text variant="label" ink="muted">
+          {label}
         </Text>
+      )}
+      <Text variant="figure">
+        {text.split(/(?= )/).map((word) =>
+          HAS_DIGIT.test(word) ? (
+            word
+          ) : (
+            <Text key={word} variant="subheading" ink="muted">
+              {word}
+            </Text>
+          ),
+        )}
       </Text>
     </View>
   );

@@ -80,7 +80,6 @@ export const ar: Translation = {
     notStarted: "لم تبدأ",
     activeSince: "جارية منذ {{at, time}}",
     closed: "انتهت",
-    elapsed: "حتى الآن",
     otherVehicle: "تبقى هذه الوردية على المركبة التي بدأت بها.",
     todayKm: "كم اليوم",
     todayCash: "النقد، د.ك.",

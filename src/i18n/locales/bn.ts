@@ -80,7 +80,6 @@ export const bn: Translation = {
     notStarted: "শুরু হয়নি",
     activeSince: "{{at, time}} থেকে চলছে",
     closed: "শেষ হয়েছে",
-    elapsed: "ঘণ্টা হলো",
     otherVehicle: "এই শিফট যে গাড়িতে শুরু হয়েছিল সেটিতেই থাকবে।",
     todayKm: "আজকের কিমি",
     todayCash: "নগদ, দিনার",

@@ -78,7 +78,6 @@ export const en = {
     notStarted: "Not started",
     activeSince: "Active since {{at, time}}",
     closed: "Closed",
-    elapsed: "hours so far",
     otherVehicle: "This shift stays with the vehicle that it started in.",
     todayKm: "Km today",
     todayCash: "Cash, KWD",

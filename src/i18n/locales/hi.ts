@@ -80,7 +80,6 @@ export const hi: Translation = {
     notStarted: "शुरू नहीं हुई",
     activeSince: "{{at, time}} से चालू",
     closed: "खत्म हो गई",
-    elapsed: "घंटे अब तक",
     otherVehicle: "यह शिफ़्ट उसी गाड़ी की रहेगी जिसमें शुरू हुई थी।",
     todayKm: "आज के किमी",
     todayCash: "नकद, दीनार",

@@ -80,7 +80,6 @@ export const ur: Translation = {
     notStarted: "شروع نہیں ہوئی",
     activeSince: "{{at, time}} سے جاری",
     closed: "ختم ہو گئی",
-    elapsed: "گھنٹے اب تک",
     otherVehicle: "یہ شفٹ اسی گاڑی کی رہے گی جس میں شروع ہوئی تھی۔",
     todayKm: "آج کے کلومیٹر",
     todayCash: "نقد، دینار",
