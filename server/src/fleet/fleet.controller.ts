@@ -32,7 +32,7 @@ export class FleetController {
   @Answers(zoneSchema.array(), "The company's zones, in the order that they are checked")
   @Header("content-type", "application/json; charset=utf-8")
   async zones(@CurrentDriver() { companyId }: SignedInDriver): Promise<Buffer> {
-    return (await this.zoneCache.current(companyId, this.database)).json;
+    return (await this.zoneCache.current(companyId)).json;
   }
 
   @Get("vehicle")

@@ -43,17 +43,27 @@ interface KeptZones {
 @Injectable()
 export class ZoneCache {
   private readonly byCompany = new LRUCache<string, KeptZones>({ maxSize: 20 * MAX_ZONE_VERTICES });
+  private readonly firstReads = new Map<string, Promise<KeptZones>>();
 
-  /** May be out of date, so whoever uses it has the database confirm the revision. */
-  lastSeen(companyId: string): KeptZones | undefined {
-    return this.byCompany.get(companyId);
+  constructor(private readonly database: Database) {}
+
+  /**
+   * May be out of date, so whoever uses it has the database confirm the revision. A rush shares
+   * one first read, on the root handle, so this is not for use in a transaction.
+   */
+  async lastSeen(companyId: string): Promise<KeptZones> {
+    const known = this.byCompany.get(companyId) ?? this.firstReads.get(companyId);
+    if (known) return known;
+    const read = this.current(companyId).finally(() => this.firstReads.delete(companyId));
+    this.firstReads.set(companyId, read);
+    return read;
   }
 
-  async current(companyId: string, database: Database): Promise<KeptZones> {
+  async current(companyId: string, database: Database = this.database): Promise<KeptZones> {
     const { zonesRevision } = onlyRow(
       await database.select().from(companies).where(eq(companies.id, companyId)),
     );
-    const seen = this.lastSeen(companyId);
+    const seen = this.byCompany.get(companyId);
     if (seen?.zonesRevision === zonesRevision) return seen;
     const zones = await readZones(database, companyId);
     const fresh = {

@@ -48,9 +48,7 @@ export function prepareQuickStart(database: Database, zones: ZoneCache): QuickSt
     sideEffect: RAISE_READING,
   });
   return async (payload, change, needs) => {
-    const kept = zones.lastSeen(change.driver.companyId);
-    if (!kept) return null;
-    const { zonesRevision, checkZones } = kept;
+    const { zonesRevision, checkZones } = await zones.lastSeen(change.driver.companyId);
     const vehicleKm = payload.startFloorKm ?? payload.startOdometerKm;
     const around = { vehicleKm, checkZones };
     const shift = withEnd(started(payload, change, around), payload, change, around);

@@ -11,8 +11,6 @@ const company = new CompanyActs(server);
 let driver: TestDriver;
 beforeEach(async () => {
   driver = await server.addDriver();
-  // A company's first shift always takes a transaction; later ones try one statement first.
-  await start({}, await server.addDriver({ companyId: driver.companyId }));
 });
 
 const start = async (fields = {}, who = driver) =>
@@ -68,6 +66,9 @@ describe("the zone check", () => {
       endInZone: false,
       flags: ["outside_zone"],
     });
+    await company.setZone(driver, "Hawally");
+    const next = await start({ startAt: hoursAgo(0), startOdometerKm: 12_140 });
+    expect(next.startZone.name).toBe("Hawally");
   });
 });
 
