@@ -4,7 +4,7 @@ import { checkZones, polygonsOf, type Point, type ZoneAnswer } from "@driver-shi
 import { Injectable } from "@nestjs/common";
 import { eq } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
-import { onlyRow, type Database } from "../database/database";
+import { Database, onlyRow } from "../database/database";
 import { companies } from "../database/schema/people";
 import { readZones } from "./zones";
 
