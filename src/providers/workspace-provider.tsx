@@ -2,6 +2,7 @@ import { PortalHost } from "@rn-primitives/portal";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
+import { Platform } from "react-native";
 import { loadSheet } from "@/components/ui/sheet";
 import { useDemoGuide } from "@/hooks/use-demo-guide";
 import { useReminders } from "@/hooks/use-reminders";
@@ -35,7 +36,9 @@ function Upkeep(): null {
   }, [workspace]);
 
   // A browser must have it before the signal goes.
-  useEffect(() => loadSheet(), []);
+  useEffect(() => {
+    if (Platform.OS === "web") loadSheet();
+  }, []);
 
   return null;
 }

@@ -52,7 +52,6 @@ export function SheetPanel({
       />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
         <View pointerEvents="box-none" className="flex-1">
-          {" "}
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
