@@ -1,4 +1,4 @@
-import { expect, jest, test } from "@jest/globals";
+import { afterEach, expect, jest, test } from "@jest/globals";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Appearance, StyleSheet } from "react-native";
 import * as balanceCard from "@/components/custody/balance-card";
@@ -6,7 +6,29 @@ import { TRANSLATIONS } from "@/i18n/translations";
 import { PALETTES } from "@/theme/palettes";
 import { changeNetwork } from "./fakes/network";
 import { system } from "./fakes/system";
-import { activate, endApp, openApp, sees, shiftsOnServer, submitStart, tap } from "./support/app";
+import {
+  activate,
+  endApp,
+  field,
+  openApp,
+  sees,
+  shiftsOnServer,
+  submitStart,
+  tap,
+} from "./support/app";
+
+// The real sheet waits for Reanimated's native thread, so its makers' stand-in draws the content.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
+// Jest cannot run import().
+jest.mock("@/components/ui/sheet", () => ({
+  loadSheet() {},
+  Sheet: jest.requireActual("@/components/ui/sheet-panel").SheetPanel,
+}));
+
+afterEach(() => void jest.restoreAllMocks());
 
 /** The value of the nearest style around an element that sets it. */
 function inherited(element, property: string) {
@@ -106,4 +128,14 @@ test("a screen that throws shows a way back, and the outbox is kept", async () =
   await sees(/^Active since/, "1 record waiting to send");
   changeNetwork({ connected: true });
   await shiftsOnServer([{ status: "active" }]);
+});
+
+test("an expense is added in its sheet", async () => {
+  await activate();
+  await tap("Custody", "tab");
+  await tap("Add expense");
+  await fireEvent.changeText(await field("Amount"), "2.5");
+  await tap("Fuel", "radio");
+  await tap("Save");
+  await sees("KWD 2.500", "Sent");
 });
