@@ -2,7 +2,7 @@ import { addDays, daysBetween, HOUR_MS, startOfKuwaitDay } from "./calendar";
 import type { Driver } from "./wire/driver";
 
 const DOCUMENTS = ["residency", "licence"] as const;
-export type DocumentKind = (typeof DOCUMENTS)[number];
+type DocumentKind = (typeof DOCUMENTS)[number];
 
 const FIRST_WARNING_DAYS = 30;
 const WARNING_DAYS = [FIRST_WARNING_DAYS, 14, 1];

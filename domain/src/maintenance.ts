@@ -2,7 +2,7 @@ import { daysBetween } from "./calendar";
 import type { MaintenanceRecord, MaintenanceRule, Vehicle } from "./wire/vehicle";
 
 const BY_URGENCY = ["due", "due_soon", "no_record", "ok"] as const;
-export type MaintenanceState = (typeof BY_URGENCY)[number];
+type MaintenanceState = (typeof BY_URGENCY)[number];
 
 const DUE_SOON_PERCENT = 90;
 

@@ -1,7 +1,7 @@
 import type { Shift } from "./wire/shift";
 
 /** A larger step is more likely a slip of the thumb than a drive. */
-export const JUMP_KM = 1000;
+const JUMP_KM = 1000;
 
 type Readings = Pick<Shift, "startOdometerKm" | "endOdometerKm">;
 

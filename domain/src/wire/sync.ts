@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { id, instant } from "./values";
 
-export const SYNC_ENTITIES = [
+const SYNC_ENTITIES = [
   "shift",
   "custodyItem",
   "inspection",

@@ -10,16 +10,12 @@ import { zoneSchema } from "@driver-shifts/domain/wire/zone";
 import { Controller, Get, Header } from "@nestjs/common";
 import { eq, getTableColumns } from "drizzle-orm";
 import { Database } from "../database/database";
-import {
-  assignments,
-  maintenanceRecords,
-  maintenanceRules,
-  vehicles,
-} from "../database/schema/fleet";
-import { toMaintenanceRule, toVehicle } from "../database/to-wire";
+import { assignments, maintenanceRecords, vehicles } from "../database/schema/fleet";
+import { toVehicle } from "../database/to-wire";
 import { CurrentDriver, type SignedInDriver } from "../http/access";
 import { Answers } from "../http/openapi";
 import { ZoneCache } from "./zone-cache";
+import { readMaintenanceRules } from "./maintenance-rules";
 
 @Controller()
 export class FleetController {
@@ -48,13 +44,8 @@ export class FleetController {
 
   @Get("maintenance-rules")
   @Answers(maintenanceRuleSchema.array(), "The company's maintenance rules for each vehicle type")
-  async rules(@CurrentDriver() { companyId }: SignedInDriver): Promise<MaintenanceRule[]> {
-    const rows = await this.database
-      .select()
-      .from(maintenanceRules)
-      .where(eq(maintenanceRules.companyId, companyId))
-      .orderBy(maintenanceRules.vehicleType, maintenanceRules.task);
-    return rows.map(toMaintenanceRule);
+  rules(@CurrentDriver() { companyId }: SignedInDriver): Promise<MaintenanceRule[]> {
+    return readMaintenanceRules(this.database, companyId);
   }
 
   @Get("maintenance-records")

@@ -5,7 +5,6 @@ export { default as ArrowLeft } from "lucide-react-native/icons/arrow-left";
 export { default as ArrowUpRight } from "lucide-react-native/icons/arrow-up-right";
 export { default as Award } from "lucide-react-native/icons/award";
 export { default as Banknote } from "lucide-react-native/icons/banknote";
-export { default as Bell } from "lucide-react-native/icons/bell";
 export { default as BellOff } from "lucide-react-native/icons/bell-off";
 export { default as Briefcase } from "lucide-react-native/icons/briefcase";
 export { default as CalendarDays } from "lucide-react-native/icons/calendar-days";

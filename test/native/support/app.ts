@@ -62,7 +62,7 @@ export async function activate(company: object = {}) {
   return invitation;
 }
 
-export async function photograph(picture: Buffer) {
+async function photograph(picture: Buffer) {
   camera.sees = picture;
   await tap("Take photo");
 }

@@ -14,6 +14,7 @@ import { insertMany } from "../bulk";
 import { matching, type Books } from "../owned";
 import type { NewWorkDone, RuleName, WorkDone, WorkDoneQuery } from "../wire/fleet";
 import { requireVehicle } from "./vehicles.service";
+import { readMaintenanceRules } from "../../fleet/maintenance-rules";
 
 /** A task keeps the spelling that the company first gave it, so a rule and its work done always match. */
 async function knownSpelling({ database, companyId }: Books, typed: string): Promise<string> {
@@ -38,13 +39,8 @@ export class MaintenanceService {
     private readonly changes: Changes,
   ) {}
 
-  async listRules({ companyId }: Admin): Promise<MaintenanceRule[]> {
-    const rows = await this.database
-      .select()
-      .from(maintenanceRules)
-      .where(eq(maintenanceRules.companyId, companyId))
-      .orderBy(maintenanceRules.vehicleType, maintenanceRules.task);
-    return rows.map(toMaintenanceRule);
+  listRules({ companyId }: Admin): Promise<MaintenanceRule[]> {
+    return readMaintenanceRules(this.database, companyId);
   }
 
   setRule(admin: Admin, { task: typed, ...figures }: MaintenanceRule): Promise<MaintenanceRule> {
