@@ -136,6 +136,31 @@ test("submitting twice makes one shift", async ({ phone, hire, server }) => {
   expect(await server.admin("GET", "/shifts")).toHaveLength(1);
 });
 
+test("leaving during a slow fix and submitting again makes one shift", async ({
+  phone,
+  hire,
+  server,
+  page,
+}) => {
+  await page.addInitScript(
+    "window.waiting = []; Geolocation.prototype.getCurrentPosition = (give) => waiting.push(give)",
+  );
+  await hire();
+  await phone.fillStart();
+  await phone.tap("Start shift");
+  await page.waitForFunction("waiting.length === 1");
+  await phone.tap("Back");
+  await phone.tap("Start shift");
+  await expect(phone.field("Odometer")).toHaveValue("12000");
+  await phone.tap("Start shift");
+  await page.waitForFunction("waiting.length === 2");
+  await page.evaluate(
+    `waiting.forEach((give) => give({ coords: ${JSON.stringify({ ...INSIDE, accuracy: 9 })}, timestamp: Date.now() }))`,
+  );
+  await phone.sees("Inside Shuwaikh depot", "Everything is sent");
+  expect(await server.admin("GET", "/shifts")).toHaveLength(1);
+});
+
 test("each bad entry gets its own error, and other digits are understood", async ({
   phone,
   hire,

@@ -51,6 +51,13 @@ export function useDraftForm<Typed extends FieldValues, Understood>(
   // State would let a second tap through before the next render.
   const isTaken = useRef(false);
 
+  // Leaving during a slow location fix cancels the save, or the reopened form could save it twice.
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
+
   const fields = useForm<Typed, unknown, Understood>({
     resolver: standardSchemaResolver(schema),
     defaultValues: { ...initial, ...restored?.values } as DefaultValues<Typed>,
@@ -76,7 +83,7 @@ export function useDraftForm<Typed extends FieldValues, Understood>(
     Keyboard.dismiss();
     try {
       const change = await toChange(values, recordId);
-      if (change) {
+      if (change && isOpen.current) {
         await workspace.save(change);
         void workspace.drafts.clear(name);
         buzzSaved();

@@ -1,5 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
+import { useStore } from "zustand";
+import { connection } from "@/services/device/connection";
 import type { ResourceName, Resources } from "@/services/reads/resources";
 import { useAfterFocus } from "./use-after-focus";
 import { useWorkspace } from "./use-workspace";
@@ -15,7 +17,9 @@ export interface Read<Value> {
 export function useRead<Name extends ResourceName>(name: Name): Read<Resources[Name]> {
   const query = useQuery({ ...useWorkspace().reads.options(name), enabled: false });
   const value = query.data as Resources[Name] | undefined;
-  return { value, problem: value === undefined ? query.error?.message : undefined };
+  const isOutOfReach = useStore(connection, ({ online }) => value === undefined && !online);
+  if (value !== undefined) return { value };
+  return { value, problem: isOutOfReach ? "no_connection" : query.error?.message };
 }
 
 export interface Refresh {
