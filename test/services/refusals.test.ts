@@ -81,6 +81,21 @@ test("an expense approved before its reply came is not also counted as pending",
   expect(pendingAmounts(phone)).toEqual([]);
 });
 
+test("an approval is not undone by a slow reply from before it", async () => {
+  const { phone } = await scene();
+  phone.network.strike("/sync", "slow_reply");
+  const id = await phone.add("expenses");
+  await phone.settle();
+  await approve("expenses", id);
+  await phone.goOnline();
+  phone.network.strike("/", "lost_request");
+  phone.network.releaseReplies();
+  await phone.settle();
+  expect(phone.entries).toEqual([]);
+  expect(phone.records("expenses")).toMatchObject([{ status: "approved" }]);
+  expect(pendingAmounts(phone)).toEqual([]);
+});
+
 test("a leave request made offline is not refused for arriving after its first day", async () => {
   const { phone } = await scene();
   phone.goOffline();

@@ -127,6 +127,21 @@ describe("one driver on two phones", () => {
     expect(phone.records("shifts")).toEqual(other.records("shifts"));
   });
 
+  test("ends on one a shift whose start is only then acknowledged on the other", async () => {
+    const { phone, driver } = await scene();
+    phone.network.strike("/sync", "slow_reply");
+    await phone.startShift();
+    await phone.settle();
+    const other = await phoneOf(driver);
+    await other.endShift(12_100);
+    await other.settle();
+    await phone.goOnline();
+    phone.onRest = () => expect(phone.day.name).toBe("closed");
+    phone.network.releaseReplies();
+    await phone.settle();
+    expect(phone.entries).toEqual([]);
+  });
+
   test("ends a shift on both: the second report is refused, and later shifts still go", async () => {
     const { phone, driver } = await scene();
     await phone.startShift();

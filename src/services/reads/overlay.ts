@@ -34,7 +34,7 @@ export function newestFirst(a: AnyRecord, b: AnyRecord): number {
 }
 
 /** Once a record is ended or decided on the server, no unsent change can alter it. */
-function isSettled(record: AnyRecord): boolean {
+export function isSettled(record: AnyRecord): boolean {
   if ("endAt" in record) return record.endAt !== null;
   return "status" in record && record.status !== "new" && !isEditable(record);
 }

@@ -1,13 +1,19 @@
 import { DEFAULT_PAGE_SIZE } from "@driver-shifts/domain/limits";
 import { driverSchema } from "@driver-shifts/domain/wire/driver";
 import type { OutboxEntry } from "../outbox/entry";
-import { balanceAfter, newestFirst, vehicleAfter } from "./overlay";
+import { balanceAfter, isSettled, newestFirst, vehicleAfter } from "./overlay";
 import type { Reads } from "./reads";
 import { listOf, RESOURCES, type AnyRecord, type ResourceName, type Resources } from "./resources";
 
 /** The active shift leads its page, as it does the server's, however wrong the clock was at its start. */
 function isActive(record: AnyRecord): boolean {
   return "status" in record && record.status === "active";
+}
+
+/** A slow reply can be overtaken by a read that already has what happened next. */
+function isOlder(copy: AnyRecord, known: AnyRecord): boolean {
+  if ("version" in copy && "version" in known) return copy.version < known.version;
+  return isSettled(known) && !isSettled(copy);
 }
 
 /**
@@ -30,16 +36,20 @@ export async function receive(
   }
   const received = RESOURCES[list].schema.safeParse(copy === null ? [] : [copy]).data;
   if (received === undefined) return [list];
-  const [record] = received;
+  let [record]: readonly (AnyRecord | undefined)[] = received;
 
   await reads.amend(list, (cached: readonly AnyRecord[] = []) => {
-    const others = cached.filter(({ id }) => id !== entry.entityId);
-    return [...received, ...others]
+    const known = cached.find(({ id }) => id === entry.entityId);
+    if (record && known && isOlder(record, known)) record = known;
+    return cached
+      .filter((other) => other !== known)
+      .concat(record ?? [])
       .sort((a, b) => Number(isActive(b)) - Number(isActive(a)) || newestFirst(a, b))
       .slice(0, Math.max(DEFAULT_PAGE_SIZE, cached.length)) as Resources[typeof list];
   });
   if (record && "startAt" in record) {
-    await reads.amend("vehicle", (vehicle) => vehicle && vehicleAfter(vehicle, record));
+    const shift = record;
+    await reads.amend("vehicle", (vehicle) => vehicle && vehicleAfter(vehicle, shift));
     return [list, "vehicle"];
   }
   if (list === "expenses") {

@@ -4,7 +4,7 @@ import { companyRecords, LISTS } from "../support/company";
 import type { Phone } from "../support/phone";
 import { holds, type Fields, type Ledger, type Story } from "./ledger";
 
-export const FIRST_KM = 12_000;
+const FIRST_KM = 12_000;
 /** A reading this high has a zero too many. */
 export const MISTYPED_KM = 100_000;
 
