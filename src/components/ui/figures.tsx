@@ -9,7 +9,7 @@ interface Labelled {
   value: string;
 }
 
-const HAS_DIGIT = /[0-9٠-٩০-৯]/;
+const NUMBER_OR_SPACE = /[ 0-9٠-٩০-৯]/;
 
 /** The one large figure on a screen. Its numbers are big, and its units small. */
 export function Figure({ label, text }: { label?: string; text: string }): ReactElement {
@@ -21,8 +21,8 @@ export function Figure({ label, text }: { label?: string; text: string }): React
         </Text>
       )}
       <Text variant="figure">
-        {text.split(/(?= )/).map((word) =>
-          HAS_DIGIT.test(word) ? (
+        {text.split(/( )/).map((word) =>
+          NUMBER_OR_SPACE.test(word) ? (
             word
           ) : (
             <Text key={word} variant="subheading" ink="muted">
