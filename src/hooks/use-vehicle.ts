@@ -1,6 +1,6 @@
 import { maintenanceTasks, type MaintenanceTask } from "@driver-shifts/domain/maintenance";
 import type { Vehicle } from "@driver-shifts/domain/wire/vehicle";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 import { overlayVehicle } from "@/services/reads/overlay";
 import { useToday } from "./use-clock";
@@ -23,7 +23,7 @@ export function useVehicle(): Read<Vehicle | null> {
 }
 
 export function useMaintenance(): MaintenanceTask[] | undefined {
-  const vehicle = useVehicle().value;
+  const vehicle = useDeferredValue(useVehicle().value);
   const rules = useRead("maintenanceRules").value;
   const records = useRead("maintenanceRecords").value;
   const today = useToday();

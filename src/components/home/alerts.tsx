@@ -23,7 +23,7 @@ export const Alerts = memo(function Alerts(): ReactElement | null {
   return (
     <Section title={t("home.alerts")}>
       {documents.map((document) => (
-        <DocumentRow key={document.kind} document={document} onPress={openPay} />
+        <DocumentRow key={document.kind} {...document} onPress={openPay} />
       ))}
       {tasks.map((task) => (
         <MaintenanceRow key={task.task} {...task} onPress={openVehicle} />

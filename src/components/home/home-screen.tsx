@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DeletionBanner } from "@/components/profile/deletion";
 import { NoShifts, ShiftRow } from "@/components/shift/shift-row";
@@ -20,7 +20,7 @@ import { StateCard } from "./state-card";
 
 const RECENT_SHIFTS = 3;
 
-function Day({ state, figures, shifts, vehicle }: WorkingDay): ReactElement {
+const DayDetails = memo(function DayDetails({ figures, shifts }: WorkingDay): ReactElement {
   const { t } = useTranslation();
   const { format } = useLook();
   const seeAll = (
@@ -33,7 +33,6 @@ function Day({ state, figures, shifts, vehicle }: WorkingDay): ReactElement {
   );
   return (
     <>
-      <StateCard state={state} vehicle={vehicle} />
       <Tiles
         tiles={[
           { label: t("home.todayKm"), value: format.number(figures.km) },
@@ -51,7 +50,7 @@ function Day({ state, figures, shifts, vehicle }: WorkingDay): ReactElement {
       </Section>
     </>
   );
-}
+});
 
 export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -59,6 +58,8 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const [name = ""] = useDriver().fullName.split(" ");
   const today = useToday();
   const { value: day, problem } = useWorkingDay();
+  // The state and its button are drawn first; the rest may follow a frame later.
+  const settledDay = useDeferredValue(day) ?? day;
   const refresh = useRefresh(WORKING_DAY_READS);
 
   const footer =
@@ -83,7 +84,12 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
       footer={footer}
     >
       <DeletionBanner />
-      {day ? <Day {...day} /> : <NotLoaded problem={problem} onRetry={refresh.refresh} />}
+      {day ? (
+        <StateCard state={day.state} vehicle={day.vehicle} />
+      ) : (
+        <NotLoaded problem={problem} onRetry={refresh.refresh} />
+      )}
+      {settledDay && <DayDetails {...settledDay} />}
     </Screen>
   );
 });

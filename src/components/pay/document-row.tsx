@@ -1,5 +1,5 @@
 import type { DocumentStatus } from "@driver-shifts/domain/expiry";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IdCard } from "@/components/ui/icons";
 import { Pill } from "@/components/ui/pill";
@@ -8,13 +8,10 @@ import { expiryText } from "@/i18n/expiry-text";
 
 const TONES = { unknown: "muted", valid: "good", expiring: "warn", expired: "bad" } as const;
 
-export function DocumentRow({
-  document,
+export const DocumentRow = memo(function DocumentRow({
   onPress,
-}: {
-  document: DocumentStatus;
-  onPress?: () => void;
-}): ReactElement {
+  ...document
+}: DocumentStatus & { onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const tone = TONES[document.state];
   const isKnown = document.state !== "unknown";
@@ -29,4 +26,4 @@ export function DocumentRow({
       {isKnown && <Pill tone={tone} label={expiryText(t, document.daysLeft)} />}
     </Row>
   );
-}
+});

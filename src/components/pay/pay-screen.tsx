@@ -28,7 +28,7 @@ export const PayScreen = memo(function PayScreen(): ReactElement {
           <RequestsLink />
           <Section title={t("documents.title")}>
             {documents.map((document) => (
-              <DocumentRow key={document.kind} document={document} />
+              <DocumentRow key={document.kind} {...document} />
             ))}
             <NotificationsBlocked />
           </Section>
