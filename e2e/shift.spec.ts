@@ -104,7 +104,7 @@ test("a location call that never answers saves the shift after 15 seconds", asyn
   await phone.fillStart();
   await phone.tap("Start shift");
   await phone.sees("Checking location…");
-  await page.waitForFunction("window.asked");
+  await expect.poll(() => page.evaluate("window.asked")).toBe(true);
   await page.clock.fastForward(15_000);
   await phone.sees("No location: no signal within 15 seconds", "Everything is sent");
   expect(await server.admin("GET", "/shifts")).toMatchObject([
@@ -148,12 +148,12 @@ test("leaving during a slow fix and submitting again makes one shift", async ({
   await hire();
   await phone.fillStart();
   await phone.tap("Start shift");
-  await page.waitForFunction("waiting.length === 1");
+  await expect.poll(() => page.evaluate("waiting.length")).toBe(1);
   await phone.tap("Back");
   await phone.tap("Start shift");
   await expect(phone.field("Odometer")).toHaveValue("12000");
   await phone.tap("Start shift");
-  await page.waitForFunction("waiting.length === 2");
+  await expect.poll(() => page.evaluate("waiting.length")).toBe(2);
   await page.evaluate(
     `waiting.forEach((give) => give({ coords: ${JSON.stringify({ ...INSIDE, accuracy: 9 })}, timestamp: Date.now() }))`,
   );

@@ -35,7 +35,7 @@ export class Phone {
   }
 
   button(name: string | RegExp) {
-    return this.page.getByRole("button", { name, exact: true });
+    return this.page.getByRole("button", { name, exact: true }).filter({ visible: true });
   }
 
   async tap(name: string | RegExp) {
@@ -52,6 +52,7 @@ export class Phone {
 
   async tab(name: string) {
     await this.page.getByRole("tab", { name }).click();
+    await this.page.getByRole("tab", { name, selected: true }).waitFor();
   }
 
   async choose(name: string) {

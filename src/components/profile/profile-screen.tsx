@@ -21,7 +21,9 @@ export const ProfileScreen = memo(function ProfileScreen(): ReactElement {
       <Card hero className="gap-0">
         <Text variant="heading">{isolated(fullName)}</Text>
         <Text ink="muted">{isolated(companyName)}</Text>
-        <Text ink="muted">{leftToRight(groupedPhone(phone))}</Text>
+        <Text variant="small" ink="muted">
+          {leftToRight(groupedPhone(phone))}
+        </Text>
       </Card>
       <View className="gap-2">
         <RequestsLink />
