@@ -1,5 +1,4 @@
 import { clsx } from "clsx";
-import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -16,18 +15,17 @@ export const TABS = [
 ] as const;
 
 type TabProps = (typeof TABS)[number] & {
-  routeKey: string;
   selected: boolean;
-  open: (routeKey: string) => void;
+  onOpen: (name: string) => void;
 };
 
 const Tab = memo(function Tab({
   icon,
   label,
   spoken,
-  routeKey,
+  name,
   selected,
-  open,
+  onOpen,
 }: TabProps): ReactElement {
   const { t } = useTranslation();
   const ink = selected ? "good" : "muted";
@@ -37,7 +35,7 @@ const Tab = memo(function Tab({
       aria-label={t(spoken)}
       aria-selected={selected}
       className="min-h-14 flex-1 items-center gap-0.5 pb-1 pt-2 active:opacity-70"
-      onPress={() => open(routeKey)}
+      onPress={() => onOpen(name)}
     >
       <View className={clsx("rounded-full px-4 py-1", selected ? "bg-good-tint" : "bg-canvas")}>
         <Icon icon={icon} ink={ink} size={22} />
@@ -49,23 +47,15 @@ const Tab = memo(function Tab({
   );
 });
 
-export function TabBar({ state, navigateToTab }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  showing,
+  onOpen,
+}: Pick<TabProps, "onOpen"> & { showing: string | undefined }): ReactElement {
   return (
     <View role="tablist" className="flex-row border-t border-line bg-canvas">
-      {TABS.map((tab) => {
-        const route = state.routes.find(({ name }) => name === tab.name);
-        return (
-          route && (
-            <Tab
-              key={tab.name}
-              {...tab}
-              routeKey={route.key}
-              selected={route === state.routes[state.index]}
-              open={navigateToTab}
-            />
-          )
-        );
-      })}
+      {TABS.map((tab) => (
+        <Tab key={tab.name} {...tab} selected={tab.name === showing} onOpen={onOpen} />
+      ))}
     </View>
   );
 }
