@@ -23,6 +23,8 @@ export interface DraftForm<Typed extends FieldValues, Understood> {
   fields: UseFormReturn<Typed, unknown, Understood>;
   submit: () => void;
   isSaving: boolean;
+  /** The record is on the phone's disk, and the form is about to close. */
+  isSaved: boolean;
   saveFailed: boolean;
   /** A submit was stopped by a field, which may have scrolled out of view. */
   needsAttention: boolean;
@@ -47,7 +49,7 @@ export function useDraftForm<Typed extends FieldValues, Understood>(
   const workspace = useWorkspace();
   const [restored] = useState(() => workspace.unspentDraft(name, basis));
   const [recordId] = useState(() => restored?.recordId ?? newId());
-  const [phase, setPhase] = useState<"editing" | "saving" | "failed">("editing");
+  const [phase, setPhase] = useState<"editing" | "saving" | "saved" | "failed">("editing");
   // State would let a second tap through before the next render.
   const isTaken = useRef(false);
 
@@ -85,6 +87,7 @@ export function useDraftForm<Typed extends FieldValues, Understood>(
       const change = await toChange(values, recordId);
       if (change && isOpen.current) {
         await workspace.save(change);
+        setPhase("saved");
         void workspace.drafts.clear(name);
         buzzSaved();
         return onSaved?.(change.entityId);
@@ -98,8 +101,10 @@ export function useDraftForm<Typed extends FieldValues, Understood>(
 
   return {
     fields,
-    submit: () => void fields.handleSubmit(save)(),
+    // Not awaited, or every field would be redrawn at the very moment of saving.
+    submit: () => void fields.handleSubmit((values) => void save(values))(),
     isSaving: phase === "saving",
+    isSaved: phase === "saved",
     needsAttention: fields.formState.isSubmitted && Object.keys(fields.formState.errors).length > 0,
     saveFailed: phase === "failed",
     wasRestored: restored !== undefined,

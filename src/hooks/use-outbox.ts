@@ -1,15 +1,32 @@
+import { startTransition, useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
+import { shallow, useShallow } from "zustand/shallow";
 import { connection } from "@/services/device/connection";
 import type { OutboxEntry } from "@/services/outbox/entry";
 import { useWorkspace } from "./use-workspace";
 
-/** The component renders again only when an entry that it asked for changes. */
+type Entries = readonly OutboxEntry[];
+
+/**
+ * The component renders again only when what it selected changes. It does so in a transition,
+ * which `useStore` cannot, so that a save is confirmed before the screens behind it are redrawn.
+ */
+function useOutbox<Value>(select: (entries: Entries) => Value): Value {
+  const { outbox } = useWorkspace();
+  const [, redraw] = useState(outbox.entries);
+  const follow = useEffectEvent((entries: Entries, before: Entries) => {
+    if (!shallow(select(entries), select(before))) startTransition(() => redraw(entries));
+  });
+  const catchUp = useEffectEvent(() => startTransition(() => redraw(outbox.entries)));
+  useEffect(() => {
+    catchUp();
+    return outbox.state.subscribe(({ entries }, before) => follow(entries, before.entries));
+  }, [outbox]);
+  return useShallow(select)(outbox.entries);
+}
+
 export function useEntries(wanted: (entry: OutboxEntry) => boolean = () => true): OutboxEntry[] {
-  return useStore(
-    useWorkspace().outbox.state,
-    useShallow(({ entries }) => entries.filter(wanted)),
-  );
+  return useOutbox((entries) => entries.filter(wanted));
 }
 
 export function useIsOffline(): boolean {
@@ -26,11 +43,9 @@ export interface SyncStatus {
 
 export function useSyncStatus(): SyncStatus {
   const { outbox, reads } = useWorkspace();
-  return {
-    pending: useStore(outbox.state, ({ entries }) => entries.length),
-    needsDriver:
-      useStore(outbox.state, ({ entries }) => entries.some(({ state }) => state !== "queued")) ||
-      outbox.unreadableCount > 0,
-    lastSyncAt: useStore(reads.contact, ({ lastSyncAt }) => lastSyncAt),
-  };
+  const queue = useOutbox((entries) => ({
+    pending: entries.length,
+    needsDriver: outbox.unreadableCount > 0 || entries.some(({ state }) => state !== "queued"),
+  }));
+  return { ...queue, lastSyncAt: useStore(reads.contact, ({ lastSyncAt }) => lastSyncAt) };
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useDeferredValue, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DeletionBanner } from "@/components/profile/deletion";
 import { NoShifts, ShiftRow } from "@/components/shift/shift-row";
@@ -20,7 +20,7 @@ import { StateCard } from "./state-card";
 
 const RECENT_SHIFTS = 3;
 
-const DayDetails = memo(function DayDetails({ figures, shifts }: WorkingDay): ReactElement {
+function DayDetails({ figures, shifts }: WorkingDay): ReactElement {
   const { t } = useTranslation();
   const { format } = useLook();
   const seeAll = (
@@ -50,7 +50,7 @@ const DayDetails = memo(function DayDetails({ figures, shifts }: WorkingDay): Re
       </Section>
     </>
   );
-});
+}
 
 export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -58,8 +58,6 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const [name = ""] = useDriver().fullName.split(" ");
   const today = useToday();
   const { value: day, problem } = useWorkingDay();
-  // The state and its button are drawn first; the rest may follow a frame later.
-  const settledDay = useDeferredValue(day) ?? day;
   const refresh = useRefresh(WORKING_DAY_READS);
 
   const footer =
@@ -85,11 +83,13 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
     >
       <DeletionBanner />
       {day ? (
-        <StateCard state={day.state} vehicle={day.vehicle} />
+        <>
+          <StateCard state={day.state} vehicle={day.vehicle} />
+          <DayDetails {...day} />
+        </>
       ) : (
         <NotLoaded problem={problem} onRetry={refresh.refresh} />
       )}
-      {settledDay && <DayDetails {...settledDay} />}
     </Screen>
   );
 });

@@ -19,6 +19,7 @@ import { ShiftFormScreen } from "./shift-form-screen";
 function EndForm({ record: shift, onServer }: Shown<Shift>): ReactElement {
   const { t } = useTranslation();
   const findPlace = useFindPlace();
+  const [outcome, setOutcome] = useState("");
   const form = useDraftForm({
     name: "end",
     basis: shift.id,
@@ -27,6 +28,7 @@ function EndForm({ record: shift, onServer }: Shown<Shift>): ReactElement {
     toChange: async (values) => {
       if (!(await confirmDistance(t, shift.startOdometerKm, values.endOdometerKm))) return null;
       const report = { ...values, endAt: new Date().toISOString() };
+      setOutcome(t("shift.atEnd", { at: report.endAt }));
       return recordChange(
         "shift",
         "update",
@@ -41,6 +43,7 @@ function EndForm({ record: shift, onServer }: Shown<Shift>): ReactElement {
       subtitle={t("home.activeSince", { at: shift.startAt })}
       action={t("shift.end")}
       icon={Square}
+      outcome={outcome}
       form={form}
     >
       <CorrectStartButton shift={shift} />
@@ -60,10 +63,13 @@ export function EndScreen({ id }: { id: string | undefined }): ReactElement {
     () => id ?? shifts?.find(({ record }) => record.status === "active")?.record.id,
   );
   const shown = shifts?.find(({ record }) => record.id === shiftId);
+  const hasEnded = Boolean(shown?.record.endAt);
+  const [hadEnded] = useState(hasEnded);
   if (!shown) return <LeaveForHome />;
-  return shown.record.endAt === null ? (
-    <EndForm {...shown} />
-  ) : (
-    <Redirect href={`/shift/${shiftId}?ended=1`} />
+  return (
+    <>
+      {!hadEnded && <EndForm {...shown} />}
+      {hasEnded && <Redirect href={`/shift/${shiftId}?ended=1`} />}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import type { EndTyped, StartTyped } from "@driver-shifts/domain/forms";
 import { readOrderCount } from "@driver-shifts/domain/typed-numbers";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AmountField, NumberField, OdometerField } from "@/components/form/number-fields";
@@ -13,7 +13,7 @@ interface StartFieldsProps {
 }
 
 /** The last reading is a hint, never a prefilled answer. */
-export function StartFields({
+export const StartFields = memo(function StartFields({
   floorKm,
   autoFocus,
   odometerOnly = false,
@@ -39,7 +39,7 @@ export function StartFields({
       )}
     </>
   );
-}
+});
 
 interface EndFieldsProps {
   startOdometerKm: number;
@@ -47,7 +47,7 @@ interface EndFieldsProps {
   autoFocus: boolean;
 }
 
-export function EndFields({
+export const EndFields = memo(function EndFields({
   startOdometerKm,
   startCashKwd,
   autoFocus,
@@ -83,4 +83,4 @@ export function EndFields({
       <PhotoField fields={fields} name="slipPhotoId" label={t("shift.slipPhoto")} />
     </>
   );
-}
+});

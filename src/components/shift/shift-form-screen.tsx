@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DemoPosition } from "@/components/demo/demo-notices";
 import { RestoredNotice, SaveBar } from "@/components/form/save-bar";
 import { MapPin, type LucideIcon } from "@/components/ui/icons";
-import { Remark } from "@/components/ui/notice";
+import { Confirmation, Remark } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import type { DraftForm } from "@/hooks/use-draft-form";
 import { useDialog } from "@/store/dialog";
@@ -15,6 +15,8 @@ interface ShiftFormScreenProps<Typed extends FieldValues, Understood> extends Pr
   subtitle: string;
   action: string;
   icon: LucideIcon;
+  /** Takes the button's place the moment the record is saved, while the next screen is drawn. */
+  outcome: string;
   form: DraftForm<Typed, Understood>;
 }
 
@@ -22,6 +24,7 @@ interface ShiftFormScreenProps<Typed extends FieldValues, Understood> extends Pr
 export function ShiftFormScreen<Typed extends FieldValues, Understood>({
   action,
   icon,
+  outcome,
   form,
   children,
   ...heading
@@ -38,7 +41,11 @@ export function ShiftFormScreen<Typed extends FieldValues, Understood>({
       footer={
         <>
           {!hasPrompted && promise}
-          <SaveBar form={form} icon={icon} label={isLocating ? t("shift.locating") : action} />
+          {form.isSaved ? (
+            <Confirmation text={outcome} />
+          ) : (
+            <SaveBar form={form} icon={icon} label={isLocating ? t("shift.locating") : action} />
+          )}
         </>
       }
     >

@@ -1,7 +1,7 @@
 import { startForm } from "@driver-shifts/domain/forms";
 import { openShift } from "@driver-shifts/domain/shift-steps";
 import type { Vehicle } from "@driver-shifts/domain/wire/vehicle";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LeaveForHome } from "@/components/navigation/dead-ends";
 import { Play } from "@/components/ui/icons";
@@ -20,6 +20,7 @@ function StartForm({ vehicle, basis }: { vehicle: Vehicle; basis: string }): Rea
   const { driver } = useWorkspace();
   const findPlace = useFindPlace();
   const startFloorKm = vehicle.currentOdometerKm;
+  const [outcome, setOutcome] = useState("");
   const form = useDraftForm({
     name: "start",
     basis,
@@ -35,6 +36,7 @@ function StartForm({ vehicle, basis }: { vehicle: Vehicle; basis: string }): Rea
         startFloorKm,
         startAt: new Date().toISOString(),
       };
+      setOutcome(t("home.activeSince", { at: opening.startAt }));
       return recordChange("shift", "create", openShift(opening, await findPlace()));
     },
   });
@@ -44,6 +46,7 @@ function StartForm({ vehicle, basis }: { vehicle: Vehicle; basis: string }): Rea
       subtitle={vehicleText(t, vehicle)}
       action={t("shift.start")}
       icon={Play}
+      outcome={outcome}
       form={form}
     >
       <StartFields floorKm={startFloorKm} autoFocus={!form.wasRestored} />
@@ -54,11 +57,16 @@ function StartForm({ vehicle, basis }: { vehicle: Vehicle; basis: string }): Rea
 /** Leaves as soon as a shift is active, whether it started here or on another phone. */
 export function StartScreen(): ReactElement {
   const day = useWorkingDay().value;
-  if (!day?.vehicle || day.state.name === "active") return <LeaveForHome />;
+  const isActive = day?.state.name === "active";
+  const [wasActive] = useState(isActive);
+  if (!day?.vehicle || wasActive) return <LeaveForHome />;
   return (
-    <StartForm
-      vehicle={day.vehicle}
-      basis={`${day.vehicle.id} after ${day.shifts[0]?.record.id}`}
-    />
+    <>
+      <StartForm
+        vehicle={day.vehicle}
+        basis={`${day.vehicle.id} after ${day.shifts[0]?.record.id}`}
+      />
+      {isActive && <LeaveForHome />}
+    </>
   );
 }

@@ -47,6 +47,21 @@ export function Notice({
   );
 }
 
+/** The size of the main button, whose place it takes. */
+export function Confirmation({ text }: { text: string }): ReactElement {
+  return (
+    <View
+      role="status"
+      className="min-h-14 flex-row items-center justify-center gap-2 rounded-md bg-good-tint px-3 py-1.5"
+    >
+      <Icon icon={CircleCheck} ink="good" />
+      <Text variant="strong" ink="good" centred>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** One quiet line with its icon. */
 export function Remark({
   tone = "muted",
