@@ -6,10 +6,27 @@ const STEPS = [
   0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 10, 12, 14, 16, 20, 24, 28, 32, 36, 40, 48,
 ];
 
+/** In a browser, each of these styles every element, used or not, which slows every redraw. */
+const UNIVERSAL = [
+  "preflight",
+  "backdropFilter",
+  "borderSpacing",
+  "boxShadow",
+  "contain",
+  "filter",
+  "fontVariantNumeric",
+  "gradientColorStops",
+  "ringWidth",
+  "scrollSnapType",
+  "touchAction",
+  "transform",
+];
+
 export default {
   content: ["./app/**/*.tsx", "./src/**/*.{ts,tsx}"],
   presets: [nativewind],
   darkMode: "class",
+  corePlugins: Object.fromEntries(UNIVERSAL.map((plugin) => [plugin, false])),
   theme: {
     colors: Object.fromEntries(Object.keys(PALETTES.light).map((role) => [role, `var(--${role})`])),
     // Spacing is in pixels and text in rem, so that large text grows without its margins.

@@ -11,6 +11,8 @@
       html {
         color-scheme: light dark;
         background: light-dark(white, black);
+        -webkit-tap-highlight-color: transparent;
+        -webkit-text-size-adjust: 100%;
       }
       html,
       body,
@@ -18,6 +20,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
       }
       #root {

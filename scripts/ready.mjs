@@ -41,7 +41,8 @@ const STEPS = {
       "tailwind.config.ts",
     ],
     output: "dist/web/index.html",
-    command: "npx --no -- expo export --platform web --output-dir dist/web",
+    command:
+      "npx --no -- expo export --platform web --output-dir dist/web && node scripts/compile-ahead.mjs",
   },
 };
 
