@@ -10,8 +10,8 @@ const ABOVE = {
   "src/hooks": ["app", "src/providers", "src/components"],
   "src/store": ["app", "src/providers", "src/components", "src/hooks"],
   "src/services": ["app", "src/providers", "src/components", "src/hooks", "src/store"],
-  app: ["server"],
-  src: ["server"],
+  app: ["server", "demo-bar"],
+  src: ["server", "demo-bar"],
   "server/src": ["app", "src"],
   domain: ["app", "src", "server"],
 };

@@ -8,3 +8,4 @@ function inServerFolder(path: string): string {
 export const MIGRATIONS_FOLDER = inServerFolder("migrations");
 export const ASSETS_FOLDER = inServerFolder("assets");
 export const WEB_APP_FOLDER = inServerFolder("../dist/web");
+export const DEMO_BAR_SCRIPT = inServerFolder("dist/demo-bar.js");

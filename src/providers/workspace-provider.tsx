@@ -4,7 +4,6 @@ import { router } from "expo-router";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { loadSheet } from "@/components/ui/sheet";
-import { useDemoGuide } from "@/hooks/use-demo-guide";
 import { useReminders } from "@/hooks/use-reminders";
 import { useWorkspace, WorkspaceContext } from "@/hooks/use-workspace";
 import { connection } from "@/services/device/connection";
@@ -15,7 +14,6 @@ import type { Workspace } from "@/services/workspace";
 function Upkeep(): null {
   const workspace = useWorkspace();
   useReminders();
-  useDemoGuide();
 
   useEffect(() => {
     void workspace.sync();

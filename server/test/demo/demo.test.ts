@@ -1,7 +1,6 @@
 import { daysBetween, kuwaitDay } from "@driver-shifts/domain/calendar";
 import { maintenanceTasks } from "@driver-shifts/domain/maintenance";
 import { flagsOf } from "@driver-shifts/domain/shift-flags";
-import { demoGuideSchema } from "@driver-shifts/domain/wire/demo";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -71,7 +70,7 @@ async function startDemo(data: string) {
   for (const output of [child.stdout, child.stderr]) output.on("data", (text) => (printed += text));
   await vi.waitFor(() => expect(printed).toContain("Ctrl+C"), 100_000);
   const nobody = new Client(printed.match(/http:\/\/localhost:\d+/)[0]);
-  const guide = async () => demoGuideSchema.parse(await nobody.ok("GET", "/demo"));
+  const guide = () => nobody.ok("GET", "/demo");
   return { nobody, guide, stop, printed, adminKey: printed.match(/KEY=(\w+)/)[1] };
 }
 

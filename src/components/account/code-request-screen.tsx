@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DemoHint } from "@/components/demo/demo-notices";
 import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
 import { Gauge } from "@/components/ui/icons";
@@ -56,16 +55,6 @@ export function CodeRequestScreen({ withInvitation }: { withInvitation: boolean 
         <Text ink="muted">{t(withInvitation ? "signIn.activateHelp" : "signIn.help")}</Text>
       </View>
       {endedFor !== null && <Notice tone="info" title={t("signIn.sessionEnded")} />}
-      <DemoHint
-        words={({ invitationCode: code, phone }) =>
-          code ? t("demo.invitation", { code, phone }) : t("demo.phone", { phone })
-        }
-        onFill={({ invitationCode, phone }) =>
-          withInvitation === (invitationCode !== null)
-            ? fields.reset({ code: invitationCode ?? "", phone })
-            : switchWay()
-        }
-      />
       {withInvitation && (
         <TextField
           fields={fields}

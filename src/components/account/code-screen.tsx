@@ -3,7 +3,6 @@ import { OTP_LENGTH } from "@driver-shifts/domain/limits";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { DemoHint } from "@/components/demo/demo-notices";
 import { Labelled } from "@/components/form/field";
 import { Button } from "@/components/ui/button";
 import { Input } from "@/components/ui/input";
@@ -61,10 +60,6 @@ export function CodeScreen({ request, resendAt }: AwaitedCode): ReactElement {
           onChangeText={enter}
         />
       </Labelled>
-      <DemoHint
-        words={({ otp }) => t("demo.code", { code: otp ?? "" })}
-        onFill={({ otp }) => enter(otp ?? "")}
-      />
       {resend.problem !== undefined && <Notice tone="bad" title={problemText(t, resend.problem)} />}
       <Button
         variant="quiet"

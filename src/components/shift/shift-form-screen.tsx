@@ -1,7 +1,6 @@
 import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { FormProvider, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DemoPosition } from "@/components/demo/demo-notices";
 import { RestoredNotice, SaveBar } from "@/components/form/save-bar";
 import { MapPin, type LucideIcon } from "@/components/ui/icons";
 import { Confirmation, Remark } from "@/components/ui/notice";
@@ -49,7 +48,6 @@ export function ShiftFormScreen<Typed extends FieldValues, Understood>({
         </>
       }
     >
-      <DemoPosition />
       <RestoredNotice form={form} />
       <FormProvider {...form.fields}>{children}</FormProvider>
       {hasPrompted && promise}

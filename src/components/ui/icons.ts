@@ -24,7 +24,6 @@ export { default as CloudUpload } from "lucide-react-native/icons/cloud-upload";
 export { default as Droplets } from "lucide-react-native/icons/droplets";
 export { default as FileText } from "lucide-react-native/icons/file-text";
 export { default as Flag } from "lucide-react-native/icons/flag";
-export { default as FlaskConical } from "lucide-react-native/icons/flask-conical";
 export { default as Fuel } from "lucide-react-native/icons/fuel";
 export { default as Gauge } from "lucide-react-native/icons/gauge";
 export { default as House } from "lucide-react-native/icons/house";

@@ -459,17 +459,6 @@ export const ar: Translation = {
     pendingHelp: "سيُمحى حسابك في {{at, date}}.",
     cancel: "إلغاء الحذف",
   },
-  demo: {
-    title: "نسخة تجريبية",
-    invitation: "الدعوة {{code, ltr}} للرقم {{phone, ltr}}",
-    phone: "السائق التجريبي مفعّل. سجّل الدخول بالرقم {{phone, ltr}}.",
-    code: "لن تُرسل رسالة نصية. الرمز هو {{code, ltr}}.",
-    fill: "تعبئة",
-    position: "تجربة: أين أنت؟",
-    inside: "داخل منطقة",
-    outside: "خارجها",
-    device: "الموقع الحقيقي",
-  },
   problem: {
     required: "هذا الحقل مطلوب",
     not_a_number: "استخدم الأرقام فقط",

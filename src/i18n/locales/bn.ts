@@ -430,17 +430,6 @@ export const bn: Translation = {
     pendingHelp: "আপনার অ্যাকাউন্ট {{at, date}} তারিখে মুছে যাবে।",
     cancel: "মোছা বাতিল করুন",
   },
-  demo: {
-    title: "ডেমো",
-    invitation: "{{phone, ltr}} নম্বরের আমন্ত্রণ {{code, ltr}}",
-    phone: "নমুনা ড্রাইভার চালু আছে। {{phone, ltr}} দিয়ে সাইন ইন করুন।",
-    code: "এসএমএস যাবে না। কোড হলো {{code, ltr}}।",
-    fill: "বসিয়ে দিন",
-    position: "ডেমো: আপনি কোথায়?",
-    inside: "এলাকার ভেতরে",
-    outside: "বাইরে",
-    device: "আসল লোকেশন",
-  },
   problem: {
     required: "এটি লাগবে",
     not_a_number: "শুধু সংখ্যা লিখুন",

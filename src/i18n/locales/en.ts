@@ -429,17 +429,6 @@ export const en = {
     pendingHelp: "Your account will be erased on {{at, date}}.",
     cancel: "Cancel deletion",
   },
-  demo: {
-    title: "Demo",
-    invitation: "Invitation {{code, ltr}} for {{phone, ltr}}",
-    phone: "The sample driver is activated. Sign in with {{phone, ltr}}.",
-    code: "No SMS is sent. The code is {{code, ltr}}.",
-    fill: "Fill it in",
-    position: "Demo: where are you?",
-    inside: "Inside a zone",
-    outside: "Outside",
-    device: "Real location",
-  },
   problem: {
     required: "This is needed",
     not_a_number: "Use digits only",

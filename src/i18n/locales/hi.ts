@@ -430,17 +430,6 @@ export const hi: Translation = {
     pendingHelp: "आपका खाता {{at, date}} को मिट जाएगा।",
     cancel: "हटाना रद्द करें",
   },
-  demo: {
-    title: "डेमो",
-    invitation: "{{phone, ltr}} के लिए आमंत्रण {{code, ltr}}",
-    phone: "नमूना ड्राइवर चालू है। {{phone, ltr}} से साइन इन करें।",
-    code: "SMS नहीं जाएगा। कोड {{code, ltr}} है।",
-    fill: "भर दें",
-    position: "डेमो: आप कहाँ हैं?",
-    inside: "इलाके के अंदर",
-    outside: "बाहर",
-    device: "असली लोकेशन",
-  },
   problem: {
     required: "यह ज़रूरी है",
     not_a_number: "सिर्फ़ अंक लिखें",

@@ -431,17 +431,6 @@ export const ur: Translation = {
     pendingHelp: "آپ کا اکاؤنٹ {{at, date}} کو مٹ جائے گا۔",
     cancel: "حذف کرنا منسوخ کریں",
   },
-  demo: {
-    title: "ڈیمو",
-    invitation: "{{phone, ltr}} کے لیے دعوتی کوڈ {{code, ltr}}",
-    phone: "نمونے کا ڈرائیور چالو ہے۔ {{phone, ltr}} سے سائن اِن کریں۔",
-    code: "ایس ایم ایس نہیں جائے گا۔ کوڈ {{code, ltr}} ہے۔",
-    fill: "بھر دیں",
-    position: "ڈیمو: آپ کہاں ہیں؟",
-    inside: "علاقے کے اندر",
-    outside: "باہر",
-    device: "اصل لوکیشن",
-  },
   problem: {
     required: "یہ ضروری ہے",
     not_a_number: "صرف ہندسے لکھیں",

@@ -1,6 +1,5 @@
 import type { Fix } from "@driver-shifts/domain/shift-steps";
 import type { NoFixReason } from "@driver-shifts/domain/wire/shift";
-import { samplePosition } from "../demo";
 import { fixFrom, FIX_TIMEOUT_MS, withinFixTimeout } from "../fix";
 
 function askBrowser(): Promise<Fix | NoFixReason> {
@@ -18,8 +17,6 @@ function askBrowser(): Promise<Fix | NoFixReason> {
 
 /** A browser prompts inside the one position request, so expo-location's separate prompt would take a second fix. */
 export async function locate(): Promise<Fix | NoFixReason> {
-  const { point } = samplePosition.getState();
-  if (point) return { ...point, accuracyM: null, mocked: false };
   const permission = await navigator.permissions.query({ name: "geolocation" });
   const locating = askBrowser();
   if (permission.state === "prompt") {
