@@ -9,6 +9,7 @@ const isSoak = env.MODE === "soak";
 const count = Number(env.HISTORIES ?? (env.SEED ? 1 : isSoak ? 10_000 : 100));
 const firstSeed = Number(env.SEED ?? (isSoak ? Date.now() % 1e9 : 1));
 const servers = count > 500 ? 3 : 1;
+const MOST_FAILURES = 10;
 
 /** Each history has a seed of its own, so that one can be repeated alone. */
 async function runHistory(server: StandIn, seed: number, tally: Tally) {
@@ -28,18 +29,24 @@ test(
   async () => {
     const seeds = Array.from({ length: count }, (_, index) => firstSeed + index).values();
     const tally: Tally = {};
+    const failures: string[] = [];
     const shards = Array.from({ length: servers }, async () => {
       const server = await StandIn.start();
       onTestFinished(() => server.stop());
       for (const seed of seeds) {
         if (isSoak && (seed - firstSeed) % 250 === 0)
           console.log(`${seed - firstSeed} of ${count}, at seed ${seed}`);
-        await runHistory(server, seed, tally);
+        await runHistory(server, seed, tally).catch((failure) => {
+          // A long run goes on, so that it names every failing seed.
+          if (!isSoak || failures.push(failure.message) > MOST_FAILURES) throw failure;
+          console.error(failure);
+        });
       }
     });
     await Promise.all(shards);
 
     if (isSoak) console.table(tally);
+    expect(failures).toEqual([]);
     if (count < 100) return;
     expect(Object.keys(tally)).toEqual(
       expect.arrayContaining([

@@ -56,12 +56,16 @@ async function answers(history: History, list: Addable, n: number): Promise<Fiel
   }
 }
 
+function isOpen({ record }: { record: { status: string } }): boolean {
+  return ["pending", "open"].includes(record.status);
+}
+
 /** A record that offers Edit and Delete, and by preference one that needs the driver. */
 function editable(history: History, n: number): [Editable, string] | undefined {
   const open = EDITABLE.flatMap((list) =>
     history
       .list(list)
-      .filter(({ record }) => ["pending", "open"].includes(record.status))
+      .filter(isOpen)
       .map(({ record, syncState }) => ({ list, id: record.id, syncState })),
   );
   const chosen = open.find(({ syncState }) => syncState === "failed") ?? nth(open, n);
@@ -125,6 +129,8 @@ const STEPS = {
       const typed = await answers(history, list, n);
       // Some edits keep the photos that the record has.
       if (n % 5 < 2) for (const field of ["receiptPhotoId", "photoIds"]) delete typed[field];
+      // The form closes if the company's decision arrives while it is being filled in.
+      if (!isOpen(history.shown(list, id)!)) return;
       await history.type(list, typed, () => history.edit(list, id, typed));
     },
   ],
