@@ -1,9 +1,10 @@
 /** Colour with a meaning. It always comes with an icon or a word. */
 export type Tone = "muted" | "good" | "warn" | "bad" | "info";
-export type Ink = Tone | "ink" | "on-accent";
+export type Ink = Tone | "ink" | "canvas" | "on-accent";
 
 export const INK_CLASSES: Record<Ink, string> = {
   ink: "text-ink",
+  canvas: "text-canvas",
   muted: "text-muted",
   good: "text-good",
   warn: "text-warn",

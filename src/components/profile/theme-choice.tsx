@@ -26,7 +26,7 @@ export function ThemeChoice(): ReactElement {
       // The selector has no selected state to announce.
       accessibilityLabel: option === theme ? t("settings.chosen", { name }) : name,
       customIcon: (
-        <Text variant="segment" ink={option === theme ? "on-accent" : "ink"} centred>
+        <Text variant="segment" ink={option === theme ? "canvas" : "ink"} centred>
           {name}
         </Text>
       ),
@@ -42,12 +42,12 @@ export function ThemeChoice(): ReactElement {
         height={HEIGHT}
         borderRadius={RADIUS}
         backgroundColor={palette.raised}
-        buttonColor={palette.accent}
+        buttonColor={palette.ink}
         textContainerStyle={{ height: HEIGHT }}
         selectedTextContainerStyle={{
           height: HEIGHT,
           borderRadius: RADIUS,
-          backgroundColor: palette.accent,
+          backgroundColor: palette.ink,
         }}
         touchableProps={{ accessibilityRole: "button" }}
       />

@@ -6,8 +6,7 @@ import {
   Briefcase,
   ClipboardCheck,
   Languages,
-  Play,
-  Square,
+  Route,
   UserX,
   Wrench,
   type LucideIcon,
@@ -37,7 +36,7 @@ export function describeEntry(t: TFunction, format: LocaleFormat, entry: OutboxE
   switch (entity) {
     case "shift":
       return {
-        icon: payload.endAt ? Square : Play,
+        icon: Route,
         title: t(
           payload.endAt
             ? "entry.shiftEnd"

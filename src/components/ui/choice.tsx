@@ -32,7 +32,7 @@ export function Choice<Value extends string>({
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
         const chosen = option.value === value;
-        const ink = !chosen ? "ink" : option.alarming ? "bad" : "on-accent";
+        const ink = !chosen ? "ink" : option.alarming ? "bad" : "canvas";
         return (
           <Pressable
             key={option.value}
@@ -44,7 +44,7 @@ export function Choice<Value extends string>({
                 ? "border-line bg-card"
                 : option.alarming
                   ? "border-bad bg-bad-tint"
-                  : "border-accent bg-accent",
+                  : "border-ink bg-ink",
             )}
             onPress={() => onChange(option.value)}
           >

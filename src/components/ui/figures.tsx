@@ -9,7 +9,8 @@ interface Labelled {
   value: string;
 }
 
-const NUMBER_OR_SPACE = /[ 0-9٠-٩০-৯]/;
+/** A word without digits, and the space before it. */
+const UNIT = /( [^ 0-9٠-٩০-৯]+)/;
 
 /** The one large figure on a screen. Its numbers are big, and its units small. */
 export function Figure({ label, text }: { label?: string; text: string }): ReactElement {
@@ -21,8 +22,8 @@ export function Figure({ label, text }: { label?: string; text: string }): React
         </Text>
       )}
       <Text variant="figure">
-        {text.split(/( )/).map((word) =>
-          NUMBER_OR_SPACE.test(word) ? (
+        {text.split(UNIT).map((word) =>
+          !UNIT.test(word) ? (
             word
           ) : (
             <Text key={word} variant="subheading" ink="muted">
