@@ -1,16 +1,18 @@
-import { Injectable, StreamableFile } from "@nestjs/common";
+import { Injectable, type StreamableFile } from "@nestjs/common";
 import { and, eq } from "drizzle-orm";
+import { Readable } from "node:stream";
 import { Database } from "../database/database";
 import { certificates, payslips } from "../database/schema/career";
 import { toCertificate, toPayslip } from "../database/to-wire";
 import { readDriver } from "../driver/read-driver";
 import type { SignedInDriver } from "../http/access";
+import { attachment } from "../http/attachment";
 import { Site } from "../platform/site";
 import { CompanyPdfs } from "./company-pdfs";
 import { certificateSheet, payslipSheet, type Sheet } from "./sheets";
 import { Typesetter } from "./typesetter";
 
-const type = "application/pdf";
+const PDF = "application/pdf";
 
 @Injectable()
 export class DocumentsService {
@@ -34,10 +36,13 @@ export class DocumentsService {
     if (!payslip) return null;
     if (payslip.companyPdfSha256) {
       const file = await this.companyPdfs.read(key);
-      return file && new StreamableFile(file.stream, { type, length: file.bytes });
+      return file && attachment(key, PDF, file);
     }
     const { fullName, companyName, language } = await readDriver(this.database, signedIn);
-    return this.typeset(payslipSheet({ ...toPayslip(payslip), fullName, companyName }, language));
+    return this.typeset(
+      key,
+      payslipSheet({ ...toPayslip(payslip), fullName, companyName }, language),
+    );
   }
 
   private async certificate(signedIn: SignedInDriver, key: string): Promise<StreamableFile | null> {
@@ -47,10 +52,11 @@ export class DocumentsService {
       .where(and(eq(certificates.pdfKey, key), eq(certificates.personId, signedIn.personId)));
     if (!certificate) return null;
     const { language } = await readDriver(this.database, signedIn);
-    return this.typeset(certificateSheet(toCertificate(certificate, this.site), language));
+    return this.typeset(key, certificateSheet(toCertificate(certificate, this.site), language));
   }
 
-  private async typeset(sheet: Sheet): Promise<StreamableFile> {
-    return new StreamableFile(await this.typesetter.toPdf(sheet), { type });
+  private async typeset(key: string, sheet: Sheet): Promise<StreamableFile> {
+    const pdf = await this.typesetter.toPdf(sheet);
+    return attachment(key, PDF, { stream: Readable.from([pdf]), bytes: pdf.length });
   }
 }

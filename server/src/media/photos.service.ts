@@ -1,10 +1,11 @@
 import { DAY_MS } from "@driver-shifts/domain/calendar";
-import { Injectable, StreamableFile } from "@nestjs/common";
+import { Injectable, type StreamableFile } from "@nestjs/common";
 import { eq, sql } from "drizzle-orm";
 import { Database, type Prepared } from "../database/database";
 import { photos } from "../database/schema/records";
 import type { SignedInDriver } from "../http/access";
 import { notFound } from "../http/api-error";
+import { attachment } from "../http/attachment";
 import { BatchedThrottle } from "../platform/batched-throttle";
 import { Clock } from "../platform/clock";
 import { MediaFolder } from "../platform/media-folder";
@@ -68,9 +69,7 @@ export class PhotosService {
   async readOwn(photoId: string, { driverId }: SignedInDriver): Promise<StreamableFile | null> {
     const [photo] = await this.find.execute({ photoId });
     if (photo?.driverId !== driverId) return null;
-    const type = photo.contentType;
-    const disposition = `attachment; filename="${photoId}.${type.replace("image/", "")}"`;
     const file = await this.media.read(photoId);
-    return file && new StreamableFile(file.stream, { type, disposition, length: file.bytes });
+    return file && attachment(photoId, photo.contentType, file);
   }
 }

@@ -40,7 +40,9 @@ test("the office sees a shift's photo, and what an inspection failed", async () 
   const photo = somePhoto();
   await work({ startPhotoId: await driver.upload("odometer", photo) });
   const [{ startPhotoId }] = await office.list("/shifts");
-  expect((await office.get(`/photos/${startPhotoId}`)).bytes).toEqual(photo);
+  const { bytes, headers } = await office.get(`/photos/${startPhotoId}`);
+  expect(bytes).toEqual(photo);
+  expect(headers.get("content-disposition")).toBe(`attachment; filename="${startPhotoId}.jpeg"`);
 
   const items = [
     { code: "tyres", ok: true },

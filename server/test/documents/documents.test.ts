@@ -30,6 +30,7 @@ test("a payslip has the driver's name, month and pay", async () => {
     `/files/${(await company.issuePayslip(driver)).pdfKey}`,
   );
   expect(headers.get("content-type")).toBe("application/pdf");
+  expect(headers.get("content-disposition")).toMatch(/^attachment; filename="[\w-]+\.pdf"$/);
   expect(await pagesOf(bytes)).toEqual([
     expect.stringMatching(/KWD\s325\.750.*Imran Khalid.*October 2026/s),
   ]);

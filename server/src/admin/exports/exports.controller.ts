@@ -1,8 +1,9 @@
-import { Get, Param, Query, Res, StreamableFile } from "@nestjs/common";
+import { Get, Param, Query, Res, type StreamableFile } from "@nestjs/common";
 import type { FastifyReply } from "fastify";
 import { Readable } from "node:stream";
 import { z } from "zod";
 import { Database } from "../../database/database";
+import { attachment } from "../../http/attachment";
 import { Log, loggable } from "../../platform/log";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
 import { AnswersFile } from "../files";
@@ -35,9 +36,6 @@ export class ExportsController {
     const stream = Readable.from(csv.text(), { objectMode: false });
     // By then the status has gone out, so the caller sees only a broken connection.
     stream.on("error", (error) => this.logger.error(loggable(error), "An export broke off"));
-    return new StreamableFile(stream, {
-      type: "text/csv; charset=utf-8",
-      disposition: `attachment; filename="${name}.csv"`,
-    });
+    return attachment(name, "text/csv; charset=utf-8", { stream });
   }
 }

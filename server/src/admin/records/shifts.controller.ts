@@ -1,9 +1,10 @@
-import { Body, Get, Post, Query, StreamableFile } from "@nestjs/common";
+import { Body, Get, Post, Query, type StreamableFile } from "@nestjs/common";
 import { arrayContains, sql } from "drizzle-orm";
 import { Database } from "../../database/database";
 import { photos } from "../../database/schema/records";
 import { shifts } from "../../database/schema/shifts";
 import { notFound } from "../../http/api-error";
+import { attachment } from "../../http/attachment";
 import { Answers } from "../../http/openapi";
 import { MediaFolder } from "../../platform/media-folder";
 import { AdminController, CurrentAdmin, type Admin } from "../access/admin.guard";
@@ -84,6 +85,6 @@ export class CompanyShiftsController {
     const { contentType } = await requireOwned(books, photos, id, "The photo");
     const file = await this.media.read(id);
     if (!file) throw notFound("The photo");
-    return new StreamableFile(file.stream, { type: contentType, length: file.bytes });
+    return attachment(id, contentType, file);
   }
 }
