@@ -2,7 +2,7 @@ import { z } from "zod";
 import { compact, readCode } from "../digits";
 import { problem } from "../problems";
 import { driverSchema, LANGUAGES } from "./driver";
-import { name } from "./values";
+import { id, instant, name } from "./values";
 
 const phone = name.overwrite(compact).min(1, problem("required"));
 const code = name.overwrite(readCode).min(1, problem("required"));
@@ -36,3 +36,6 @@ export type Tokens = z.output<typeof tokensSchema>;
 
 export const signInSchema = tokensSchema.extend({ driver: driverSchema });
 export type SignIn = z.output<typeof signInSchema>;
+
+export const otherSessionSchema = z.object({ id, signedInAt: instant });
+export type OtherSession = z.output<typeof otherSessionSchema>;

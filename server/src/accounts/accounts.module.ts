@@ -7,6 +7,7 @@ import { DriverRateLimit } from "./driver-rate-limit";
 import { DriverGuard } from "./driver.guard";
 import { InvitationsService } from "./invitations.service";
 import { OneTimeCodesService } from "./one-time-codes.service";
+import { OtherSessionsController } from "./other-sessions.controller";
 import { SessionsService } from "./sessions.service";
 import { SignInService } from "./sign-in.service";
 
@@ -20,7 +21,7 @@ const SHARED = [
 
 @Global()
 @Module({
-  controllers: [AuthController],
+  controllers: [AuthController, OtherSessionsController],
   providers: [
     ...SHARED,
     AccessTokens,

@@ -1,10 +1,11 @@
 import { DAY_MS } from "@driver-shifts/domain/calendar";
-import type { Tokens } from "@driver-shifts/domain/wire/account";
+import type { OtherSession, Tokens } from "@driver-shifts/domain/wire/account";
 import { Injectable } from "@nestjs/common";
-import { and, desc, eq, gt, inArray, lte, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, lte, ne, sql, type SQL } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 import { Database, onlyRow, type Prepared } from "../database/database";
 import { sessions } from "../database/schema/access";
+import { drivers } from "../database/schema/people";
 import type { SignedInDriver } from "../http/access";
 import { unauthorized } from "../http/api-error";
 import { Clock } from "../platform/clock";
@@ -22,6 +23,11 @@ interface RefreshToken {
 
 function sessionOf({ secret }: RefreshToken): SQL {
   return eq(sessions.secretHash, sha256(secret));
+}
+
+function otherThan({ sessionId, personId }: SignedInDriver): SQL | undefined {
+  const employments = sql`(select ${drivers.id} from ${drivers} where ${drivers.personId} = ${personId})`;
+  return and(inArray(sessions.driverId, employments), ne(sessions.id, sessionId));
 }
 
 /**
@@ -106,6 +112,20 @@ export class SessionsService {
   /** Signs one employment out on every phone, at once. */
   async endAll(driverId: string, database: Database = this.database): Promise<void> {
     await database.delete(sessions).where(eq(sessions.driverId, driverId));
+  }
+
+  /** Those of the person's earlier employments too, since they also reach the certificates and offers. */
+  async listOthers(driver: SignedInDriver): Promise<OtherSession[]> {
+    const rows = await this.database
+      .select()
+      .from(sessions)
+      .where(otherThan(driver))
+      .orderBy(desc(sessions.createdAt));
+    return rows.map(({ id, createdAt }) => ({ id, signedInAt: createdAt.toISOString() }));
+  }
+
+  async endOthers(driver: SignedInDriver): Promise<void> {
+    await this.database.delete(sessions).where(otherThan(driver));
   }
 
   private tokensOf(session: typeof sessions.$inferSelect, secret: string): Tokens {

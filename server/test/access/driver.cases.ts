@@ -1,3 +1,4 @@
+import { sessions } from "../../src/database/schema/access";
 import { ratings } from "../../src/database/schema/career";
 import { maintenanceRecords, maintenanceRules } from "../../src/database/schema/fleet";
 import { people } from "../../src/database/schema/people";
@@ -42,6 +43,10 @@ export default {
   "DELETE /driver/deletion": own(async ({ owner }) => ({
     secrets: [(await owner.ok("POST", "/driver/deletion")).deletionRequestedAt],
   })),
+  "GET /driver/other-sessions": own(async ({ server }) => ({
+    secrets: (await server.database.select().from(sessions)).map(({ id }) => id),
+  })),
+  "DELETE /driver/other-sessions": own(),
 
   "POST /media": own(async ({ owner }) => ({
     body: photoForm(await owner.upload(), "slip"),

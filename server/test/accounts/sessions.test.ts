@@ -94,6 +94,18 @@ test("an eleventh session ends the one idle longest", async () => {
   expect(await statusWith(driver.session)).toBe(401);
 });
 
+test("a driver sees and ends their other sessions, and keeps this one", async () => {
+  const colleague = await server.addDriver({ companyId: driver.companyId });
+  const lost = await server.app.get(SessionsService).start({ ...driver, driverId: driver.id });
+  expect(await driver.ok("GET", "/driver/other-sessions")).toHaveLength(1);
+
+  expect(await driver.ok("DELETE", "/driver/other-sessions")).toEqual([]);
+  expect(await statusWith(lost)).toBe(401);
+  expect((await refresh(lost)).status).toBe(401);
+  expect(await statusWith(driver.session)).toBe(200);
+  expect(await statusWith(colleague.session)).toBe(200);
+});
+
 test("a driver past the request limit is refused for the minute, and a colleague is not", async () => {
   const rateLimit = server.app.get(DriverRateLimit);
   rateLimit.rule = { ...DRIVER_REQUESTS, limit: 10 };

@@ -16,6 +16,7 @@ import { ask } from "@/store/dialog";
 import { session } from "@/store/session";
 import { changeSettings, useSettings } from "@/store/settings";
 import { DeletionRequest } from "./deletion";
+import { OtherPhones } from "./other-phones";
 import { ThemeChoice } from "./theme-choice";
 
 export function NotificationsBlocked(): ReactElement | null {
@@ -75,6 +76,7 @@ export function Settings(): ReactElement {
         onChange={(on) => void changeSettings({ notifications: on, askedForNotifications: false })}
       />
       <NotificationsBlocked />
+      <OtherPhones />
       <SignOutButton />
       <DeletionRequest />
       <Text variant="small" ink="muted" centred>
