@@ -1,28 +1,27 @@
-import { startTransition, useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useReducer } from "react";
 import { useStore } from "zustand";
 import { shallow, useShallow } from "zustand/shallow";
+import { afterPaint } from "@/lib/after-paint";
 import { connection } from "@/services/device/connection";
 import type { OutboxEntry } from "@/services/outbox/entry";
 import { useWorkspace } from "./use-workspace";
 
-type Entries = readonly OutboxEntry[];
-
 /**
- * The component renders again only when what it selected changes. It does so in a transition,
- * which `useStore` cannot, so that a save is confirmed before the screens behind it are redrawn.
+ * The component renders again only when what it selected changes, and a frame later, so that a
+ * save is confirmed before the screens behind it are redrawn.
  */
-function useOutbox<Value>(select: (entries: Entries) => Value): Value {
+function useOutbox<Value>(select: (entries: readonly OutboxEntry[]) => Value): Value {
   const { outbox } = useWorkspace();
-  const [, redraw] = useState(outbox.entries);
-  const follow = useEffectEvent((entries: Entries, before: Entries) => {
-    if (!shallow(select(entries), select(before))) startTransition(() => redraw(entries));
+  const selected = useShallow(select)(outbox.entries);
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const catchUp = useEffectEvent(() => {
+    if (!shallow(select(outbox.entries), selected)) redraw();
   });
-  const catchUp = useEffectEvent(() => startTransition(() => redraw(outbox.entries)));
   useEffect(() => {
     catchUp();
-    return outbox.state.subscribe(({ entries }, before) => follow(entries, before.entries));
-  }, [outbox]);
-  return useShallow(select)(outbox.entries);
+    return outbox.state.subscribe(() => afterPaint(catchUp));
+  }, [outbox, selected]);
+  return selected;
 }
 
 export function useEntries(wanted: (entry: OutboxEntry) => boolean = () => true): OutboxEntry[] {
