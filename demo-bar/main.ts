@@ -13,6 +13,7 @@ const CONTENT_AT: Record<string, (words: Wording, guide: DemoGuide) => Node[]> =
   "/shift/start": positionChoice,
   "/shift/end": positionChoice,
 };
+const FOLLOW_EVERY_MS = 50;
 const READ_EVERY_MS = 1000;
 
 const bar = addBar();
@@ -47,12 +48,6 @@ function followApp(): void {
   draw();
 }
 
-new MutationObserver(followApp).observe(document.documentElement, {
-  subtree: true,
-  childList: true,
-  attributeFilter: ["lang", "inert"],
-});
-setInterval(() => {
-  followApp();
-  if (screen === "/code") void readGuide();
-}, READ_EVERY_MS);
+// No event tells of the router's changes to the address.
+setInterval(followApp, FOLLOW_EVERY_MS);
+setInterval(() => screen === "/code" && readGuide(), READ_EVERY_MS);

@@ -54,3 +54,26 @@ test("a spent invitation points to signing in", async ({ phone, hire }) => {
   await phone.requestCode(invitation);
   await phone.sees(NOT_VALID, "It was used already. Sign in with your phone number.");
 });
+
+test("a driver signs out a phone that they lost", async ({ phone, hire, server, page }) => {
+  const { phone: number } = await hire();
+  const { value: lost } = JSON.parse(await page.evaluate("localStorage.session"));
+  await phone.reinstall();
+  await server.passMinutes(1);
+  await phone.signIn({ phone: number });
+  await phone.tab("Profile");
+  await phone.sees("Another phone");
+
+  await phone.setOffline(true);
+  await phone.tap("Sign out other phones");
+  await phone.confirm("Sign out");
+  await phone.sees("No connection. Check your signal and try again.");
+  await phone.setOffline(false);
+  await phone.tap("Sign out other phones");
+  await phone.confirm("Sign out");
+  await expect(phone.text("Another phone")).toHaveCount(0);
+  await expect(server.call("GET", "/driver", undefined, lost.accessToken)).rejects.toThrow("401");
+  await phone.tab("Home");
+  await phone.startShift();
+  await expect.poll(() => server.admin("GET", "/shifts")).toHaveLength(1);
+});

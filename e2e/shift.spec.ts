@@ -128,6 +128,37 @@ test("a company with no zones is not called outside", async ({ phone, hire }) =>
   await expect(phone.text("Flagged")).toHaveCount(0);
 });
 
+test("each form confirms in place, only once its record is stored, and then gives way", async ({
+  phone,
+  hire,
+  page,
+}) => {
+  await hire();
+  await phone.setOffline(true);
+  await page.evaluate(() => {
+    window.storedWhen = {};
+    new MutationObserver(() => {
+      const said = document.querySelector("[role=status]")?.textContent.replace(/ [\d:]+$/, "");
+      const stored = Object.keys(localStorage).filter((key) => key.includes("/outbox/"));
+      if (said) window.storedWhen[said] ??= stored.length;
+    }).observe(document.body, { subtree: true, childList: true });
+  });
+  await phone.startShift();
+  await phone.endShift();
+  expect(await page.evaluate("storedWhen")).toEqual({ "Active since": 1, "Ended at": 2 });
+  await phone.tap("Back");
+  await phone.sees("Closed");
+  await expect(page.locator("input")).toHaveCount(0);
+});
+
+test("the start form does not open during a shift", async ({ phone, hire, page }) => {
+  await hire();
+  await phone.startShift();
+  await phone.open("/shift/start");
+  await phone.sees("End shift");
+  await expect(page).toHaveURL(/\/$/);
+});
+
 test("submitting twice makes one shift", async ({ phone, hire, server }) => {
   await hire();
   await phone.fillStart();
