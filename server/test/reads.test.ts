@@ -109,6 +109,16 @@ test("zones keep the company's order", async () => {
   expect(await read("/zones")).toMatchObject(zones);
 });
 
+test("zones are sent again only when they have changed", async () => {
+  await company.setZone(driver);
+  const { headers } = await driver.get("/zones");
+  expect(headers.get("cache-control")).toBe("private, no-cache");
+  const held = { "if-none-match": headers.get("etag") ?? "" };
+  expect(await driver.get("/zones", held)).toMatchObject({ status: 304, text: "" });
+  await replaceZones(server.database, driver.companyId, []);
+  expect(await driver.get("/zones", held)).toMatchObject({ status: 200, body: [] });
+});
+
 test("payslips and ratings come newest first", async () => {
   for (const month of ["2026-09", "2026-11", "2026-10"]) {
     await company.issuePayslip(driver, month);

@@ -5,7 +5,6 @@ import { and, desc, eq, gt, inArray, lte, ne, sql, type SQL } from "drizzle-orm"
 import { randomBytes } from "node:crypto";
 import { Database, onlyRow, type Prepared } from "../database/database";
 import { sessions } from "../database/schema/access";
-import { drivers } from "../database/schema/people";
 import type { SignedInDriver } from "../http/access";
 import { unauthorized } from "../http/api-error";
 import { Clock } from "../platform/clock";
@@ -26,8 +25,7 @@ function sessionOf({ secret }: RefreshToken): SQL {
 }
 
 function otherThan({ sessionId, personId }: SignedInDriver): SQL | undefined {
-  const employments = sql`(select ${drivers.id} from ${drivers} where ${drivers.personId} = ${personId})`;
-  return and(inArray(sessions.driverId, employments), ne(sessions.id, sessionId));
+  return and(eq(sessions.personId, personId), ne(sessions.id, sessionId));
 }
 
 /**

@@ -7,8 +7,9 @@ import {
   type Vehicle,
 } from "@driver-shifts/domain/wire/vehicle";
 import { zoneSchema } from "@driver-shifts/domain/wire/zone";
-import { Controller, Get, Header } from "@nestjs/common";
+import { Controller, Get, Header, Headers, HttpStatus, Res } from "@nestjs/common";
 import { eq, getTableColumns } from "drizzle-orm";
+import type { FastifyReply } from "fastify";
 import { Database } from "../database/database";
 import { assignments, maintenanceRecords, vehicles } from "../database/schema/fleet";
 import { toVehicle } from "../database/to-wire";
@@ -27,8 +28,18 @@ export class FleetController {
   @Get("zones")
   @Answers(zoneSchema.array(), "The company's zones, in the order that they are checked")
   @Header("content-type", "application/json; charset=utf-8")
-  async zones(@CurrentDriver() { companyId }: SignedInDriver): Promise<Buffer> {
-    return (await this.zoneCache.current(companyId)).json;
+  async zones(
+    @CurrentDriver() { companyId }: SignedInDriver,
+    @Headers("if-none-match") heldTag: string | undefined,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Buffer | undefined> {
+    const { zonesRevision, json } = await this.zoneCache.current(companyId);
+    // Zones are a phone's largest download and seldom change. A weak tag survives a proxy's gzip.
+    const etag = `W/"${zonesRevision}"`;
+    reply.headers({ etag, "cache-control": "private, no-cache" });
+    if (heldTag !== etag) return json;
+    reply.status(HttpStatus.NOT_MODIFIED);
+    return undefined;
   }
 
   @Get("vehicle")
