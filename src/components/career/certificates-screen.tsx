@@ -59,6 +59,7 @@ export function CertificatesScreen(): ReactElement {
       title={t("certificates.title")}
       refresh={useRefresh(READS)}
       list={useRead("certificates")}
+      rowsInView={3}
       keyOf={({ id }) => id}
       renderItem={(certificate) => <CertificateCard certificate={certificate} />}
       empty={

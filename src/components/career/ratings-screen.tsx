@@ -45,6 +45,7 @@ export function RatingsScreen(): ReactElement {
       title={t("ratings.title")}
       refresh={useRefresh(READS)}
       list={useRead("ratings")}
+      rowsInView={6}
       keyOf={({ month }) => month}
       renderItem={(rating) => <RatingCard {...rating} />}
       empty={<Empty icon={Star} title={t("ratings.none")} message={t("ratings.noneHelp")} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useLook } from "@/hooks/use-look";
 import type { Ink } from "@/theme/tones";
 import { Card, Wrap } from "./card";
 import { Text } from "./text";
@@ -11,9 +12,12 @@ interface Labelled {
 
 /** A word without digits, and the space before it. */
 const UNIT = /( [^ 0-9٠-٩০-৯]+)/;
+/** Nastaliq leans over a small space, so in Urdu the space stays with the big number. */
+const URDU_UNIT = /([\u0600-\u06ff]+)/;
 
 /** The one large figure on a screen. Its numbers are big, and its units small. */
 export function Figure({ label, text }: { label?: string; text: string }): ReactElement {
+  const unit = useLook().language === "ur" ? URDU_UNIT : UNIT;
   return (
     <View>
       {label !== undefined && (
@@ -22,8 +26,8 @@ export function Figure({ label, text }: { label?: string; text: string }): React
         </Text>
       )}
       <Text variant="figure">
-        {text.split(UNIT).map((word) =>
-          !UNIT.test(word) ? (
+        {text.split(unit).map((word) =>
+          !unit.test(word) ? (
             word
           ) : (
             <Text key={word} variant="subheading" ink="muted">

@@ -17,6 +17,8 @@ interface ListScreenProps<Item> extends Omit<FrameProps, "children"> {
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
+  /** About how many rows fill the screen. */
+  rowsInView?: number;
   empty: ReactElement;
 }
 
@@ -38,6 +40,7 @@ export function ListScreen<Item>({
   keyOf,
   renderItem,
   header,
+  rowsInView = header ? 3 : 8,
   empty,
   ...frame
 }: ListScreenProps<Item>): ReactElement {
@@ -49,7 +52,7 @@ export function ListScreen<Item>({
         data={list.value}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}
-        initialNumToRender={header ? 3 : 8}
+        initialNumToRender={rowsInView}
         windowSize={5}
         onEndReached={paging?.state === "idle" ? paging.loadOlder : undefined}
         contentContainerStyle={LIST_STYLE}
