@@ -20,6 +20,7 @@ function contrast(one, other) {
 
 function surfacesUnder(ink) {
   if (ink === "on-accent") return ["accent"];
+  if (ink === "canvas") return ["ink"];
   return [
     ...SURFACES,
     ...(ink === "ink" || ink === "muted" ? Object.keys(TINT_CLASSES) : [ink]).map(tintOf),
