@@ -97,6 +97,22 @@ describe("job offers", () => {
     await phone.settle();
   });
 
+  test("are not asked for again if consent goes off while the token is renewed", async () => {
+    const phone = await offered();
+    const mishaps: Record<string, Mishap> = {
+      "/job-offers": errorAnswer(401, "unauthorized"),
+      "/auth/refresh": "slow_reply",
+    };
+    phone.network.mishapFor = ({ path }) => mishaps[path];
+    await phone.goOnline();
+    expect(phone.network.sentTo("/auth/refresh")).toHaveLength(1);
+    await phone.choose("consent", { offersConsent: false });
+    phone.network.sent.length = 0;
+    phone.network.releaseReplies();
+    await phone.settle();
+    expect(phone.network.sentTo("/job-offers")).toEqual([]);
+  });
+
   test("do not come back with the reply to an answer, which goes before the withdrawal", async () => {
     const phone = await offered();
     phone.goOffline();

@@ -28,19 +28,19 @@ export class Api {
     private readonly session: SessionEvents,
   ) {}
 
-  /** A 401 comes back only when the session could not be refreshed. */
-  async call(call: Call): Promise<Reply> {
+  /** A 401 comes back only when the session could not be refreshed, or the call was dropped meanwhile. */
+  async call(call: Call, isDropped?: () => boolean): Promise<Reply> {
     const used = this.tokens;
     const reply = await this.authorized(call);
     if (reply.status !== 401) return reply;
     if (this.tokens === used) {
       await (this.refreshing ??= this.refresh().finally(() => (this.refreshing = undefined)));
     }
-    return this.tokens === used ? reply : this.authorized(call);
+    return this.tokens === used || isDropped?.() ? reply : this.authorized(call);
   }
 
-  async get<Body>(path: string, schema: z.ZodType<Body>): Promise<Body> {
-    return expectBody(await this.call({ method: "GET", path }), schema);
+  async get<Body>(path: string, schema: z.ZodType<Body>, isDropped?: () => boolean): Promise<Body> {
+    return expectBody(await this.call({ method: "GET", path }, isDropped), schema);
   }
 
   async download(path: string, onProgress: Download["onProgress"]): Promise<TemporaryFile> {

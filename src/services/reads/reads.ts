@@ -48,8 +48,9 @@ export class Reads {
     return {
       queryKey: [name],
       queryFn: async (context) => {
-        const value = await this.fetch(path, schema);
-        if (context.signal.aborted) return value;
+        const isDropped = (): boolean => context.signal.aborted;
+        const value = await this.fetch(path, schema, isDropped);
+        if (isDropped()) return value;
         this.readAt.set(name, this.ports.clock.now());
         await this.store(READ_PREFIX + name, value);
         return value;
@@ -108,10 +109,14 @@ export class Reads {
     return Math.abs(this.ports.clock.now() - (this.readAt.get(name) ?? Infinity)) < FRESH_FOR_MS;
   }
 
-  private async fetch<Value>(path: string, schema: z.ZodType<Value>): Promise<Value> {
+  private async fetch<Value>(
+    path: string,
+    schema: z.ZodType<Value>,
+    isDropped?: () => boolean,
+  ): Promise<Value> {
     if (this.closed || !this.ports.network.isOnline()) throw new ApiError("no_connection");
     try {
-      const value = await this.api.get(path, schema);
+      const value = await this.api.get(path, schema, isDropped);
       this.noteContact();
       return value;
     } catch (error) {
