@@ -3,7 +3,7 @@ import { inspectionForm } from "@driver-shifts/domain/forms";
 import type { Inspection } from "@driver-shifts/domain/wire/inspection";
 import type { Vehicle } from "@driver-shifts/domain/wire/vehicle";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { ChoiceField } from "@/components/form/choice-field";
@@ -19,6 +19,8 @@ import { useRecord } from "@/hooks/use-records";
 import { useWorkingDay } from "@/hooks/use-working-day";
 import { recordChange } from "@/services/outbox/changes";
 import { vehicleText } from "./vehicle-words";
+
+const ITEMS_IN_VIEW = 4;
 
 type Fields = DraftForm<z.input<typeof inspectionForm>, z.output<typeof inspectionForm>>["fields"];
 
@@ -88,6 +90,7 @@ function InspectionForm({ vehicle, shiftId, refused }: InspectionFormProps): Rea
       }),
     onSaved: (id) => router.replace(`/inspection/${id}`),
   });
+  const drawn = useDeferredValue(items.length, ITEMS_IN_VIEW);
   return (
     <Screen
       title={t("inspection.add")}
@@ -95,7 +98,7 @@ function InspectionForm({ vehicle, shiftId, refused }: InspectionFormProps): Rea
       footer={<SaveBar form={form} />}
     >
       <RestoredNotice form={form} />
-      {items.map(({ code }, index) => (
+      {items.slice(0, drawn).map(({ code }, index) => (
         <ChecklistItem key={code} fields={form.fields} index={index} code={code} />
       ))}
     </Screen>
